@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { UserSummary } from '../api/generated';
+import type { Coordinates } from '../domain/geometry';
+
+export type MainTabParamList = {
+  Map: { focus: { tagId: string; position: Coordinates } } | undefined;
+  Feed: undefined;
+  Lists: undefined;
+  Friends: undefined;
+  Profile: undefined;
+};
+
+/** Without `position`, the editor asks the user to place the pin before saving. */
+type NewTagParams = { position?: Coordinates; title?: string; note?: string; address?: string };
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  MagicLinkSent: { email: string };
+  MagicLink: { token: string };
+  Main: NavigatorScreenParams<MainTabParamList> | undefined;
+  TagEditor: { tagId: string } | NewTagParams;
+  TagDetail: { tagId: string };
+  ListDetail: { listId: string };
+  UserProfile: { user: UserSummary };
+  EditProfile: undefined;
+  Password: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+  Import: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,33 @@
+import type { LocalFile } from './files';
+
+export type Unsubscribe = () => void;
+
+export interface AppConfig {
+  /** The origin of the API and of share links, without a trailing slash. */
+  serverUrl: string;
+  appVersion: string;
+}
+
+export interface AppLifecycle {
+  /** Calls `listener` whenever the app enters or leaves the foreground. */
+  addForegroundListener(listener: (isInForeground: boolean) => void): Unsubscribe;
+}
+
+/** Both methods resolve when the user cancels, too. */
+export interface ShareSheet {
+  shareText(text: string): Promise<void>;
+  shareFile(file: LocalFile): Promise<void>;
+}
+
+export interface Links {
+  /** Returns the URL that launched the app. */
+  getInitialUrl(): Promise<string | null>;
+  addUrlListener(listener: (url: string) => void): Unsubscribe;
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+export interface SystemAppearance {
+  /** Sets the color scheme of native UI, such as the keyboard and the pickers. */
+  setColorScheme(colorScheme: 'dark' | 'light'): void;
+}
