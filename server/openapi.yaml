@@ -3,6 +3,160 @@ info:
   title: Pinfolio API
   version: 1.0.0
 paths:
+  /auth/login:
+    post:
+      operationId: logIn
+      description: Ignores the Authorization header, so that a revoked token cannot
+        prevent a sign-in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewSession'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/logout:
+    post:
+      operationId: logOut
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/magic:
+    post:
+      operationId: requestMagicLink
+      description: Ignores the Authorization header, so that a revoked token cannot
+        prevent a sign-in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MagicLinkRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/magic/verify:
+    post:
+      operationId: verifyMagicLink
+      description: Ignores the Authorization header, so that a revoked token cannot
+        prevent a sign-in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MagicLinkVerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MagicLinkSession'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/signup:
+    post:
+      operationId: signUp
+      description: Ignores the Authorization header, so that a revoked token cannot
+        prevent a sign-in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewSession'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me:
+    get:
+      operationId: getCurrentUser
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateCurrentUser
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/password:
+    put:
+      operationId: setPassword
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordUpdateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /tags/{tagId}:
     get:
       operationId: getTag
@@ -34,6 +188,148 @@ components:
       - place
       - historical
       type: string
+    CurrentUser:
+      type: object
+      description: The signed-in user's own account.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        email:
+          type: string
+        theme:
+          $ref: '#/components/schemas/ThemeName'
+        defaultVisibility:
+          $ref: '#/components/schemas/Visibility'
+        hasPassword:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - avatarUrl
+      - createdAt
+      - defaultVisibility
+      - displayName
+      - email
+      - handle
+      - hasPassword
+      - id
+      - theme
+    LoginRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    MagicLinkRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        isPasswordReset:
+          type: boolean
+          default: false
+      required:
+      - email
+    MagicLinkSession:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+        passwordPrompt:
+          allOf:
+          - $ref: '#/components/schemas/PasswordPrompt'
+          nullable: true
+      required:
+      - passwordPrompt
+      - token
+      - user
+    MagicLinkVerificationRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+        theme:
+          allOf:
+          - $ref: '#/components/schemas/ThemeName'
+          default: light
+          description: Applies only to a new account.
+        expectedEmail:
+          type: string
+          format: email
+          minLength: 1
+          description: A link for any other address is refused and stays valid.
+          maxLength: 254
+      required:
+      - token
+    NewSession:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+      required:
+      - token
+      - user
+    PasswordPrompt:
+      enum:
+      - reset
+      - revoked
+      type: string
+    PasswordUpdateRequest:
+      type: object
+      properties:
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        currentPassword:
+          type: string
+          minLength: 1
+          description: Required unless the account has no password or a reset link
+            began the session.
+          maxLength: 128
+      required:
+      - newPassword
+    PatchedProfileUpdateRequest:
+      type: object
+      properties:
+        handle:
+          type: string
+          minLength: 1
+          pattern: ^[a-z0-9_]{3,24}$
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 50
+        theme:
+          $ref: '#/components/schemas/ThemeName'
+        defaultVisibility:
+          $ref: '#/components/schemas/Visibility'
     Photo:
       type: object
       properties:
@@ -57,6 +353,25 @@ components:
       - thumbnailUrl
       - url
       - width
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        theme:
+          allOf:
+          - $ref: '#/components/schemas/ThemeName'
+          default: light
+      required:
+      - email
+      - password
     Tag:
       type: object
       description: The fields that the map read and the full tag have in common.
@@ -136,6 +451,11 @@ components:
       - updatedAt
       - visibility
       - visitStatus
+    ThemeName:
+      enum:
+      - dark
+      - light
+      type: string
     UserSummary:
       type: object
       description: Everything that one user may know about another.

@@ -1,10 +1,15 @@
 import uuid
 from pathlib import PurePosixPath
 
+from django.contrib.auth.hashers import make_password
 from django.contrib.auth.models import AbstractBaseUser, BaseUserManager, PermissionsMixin
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
+
+from accounts.handles import MAX_HANDLE_LENGTH, generate_handle
+
+MAX_DISPLAY_NAME_LENGTH = 50
 
 
 class Visibility(models.TextChoices):
@@ -18,11 +23,27 @@ class Theme(models.TextChoices):
     LIGHT = "light"
 
 
+class UserManager(BaseUserManager["User"]):
+    def create_superuser(self, email: str, password: str | None = None) -> "User":
+        """Create the account that `manage.py createsuperuser` asks for."""
+        return self.create(
+            email=email.lower(),
+            password=make_password(password),
+            handle=generate_handle(),
+            display_name="Pinfolio staff",
+            is_staff=True,
+            is_superuser=True,
+        )
+
+    def get_by_natural_key(self, username: str | None) -> "User":
+        return self.get(email__iexact=username)
+
+
 class User(AbstractBaseUser, PermissionsMixin):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     email = models.EmailField(unique=True)
-    handle = models.CharField(max_length=24, unique=True)
-    display_name = models.CharField(max_length=50)
+    handle = models.CharField(max_length=MAX_HANDLE_LENGTH, unique=True)
+    display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH)
     avatar = models.FileField(blank=True)
     theme = models.CharField(choices=Theme.choices, default=Theme.LIGHT)
     default_visibility = models.CharField(choices=Visibility.choices, default=Visibility.PRIVATE)
@@ -34,7 +55,7 @@ class User(AbstractBaseUser, PermissionsMixin):
     created_at = models.DateTimeField(default=timezone.now)
     deleted_at = models.DateTimeField(null=True, blank=True)
 
-    objects = BaseUserManager()
+    objects = UserManager()
 
     USERNAME_FIELD = "email"
 
@@ -58,9 +79,28 @@ class Session(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
     created_at = models.DateTimeField(default=timezone.now)
+    # Until this time, the session can set a password without supplying the current one.
+    password_reset_expires_at = models.DateTimeField(null=True, blank=True)
 
     def __str__(self) -> str:
         return f"Session {self.id}"
+
+    @property
+    def can_reset_password(self) -> bool:
+        expires_at = self.password_reset_expires_at
+        return expires_at is not None and timezone.now() < expires_at
+
+
+class MagicLink(models.Model):
+    """An unused sign-in link. It holds an address, because the account may not exist yet."""
+
+    token_hash = models.CharField(max_length=64, primary_key=True)
+    email = models.EmailField(db_index=True)
+    is_password_reset = models.BooleanField(default=False)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Magic link that expires at {self.expires_at}"
 
 
 class RecordType(models.TextChoices):

@@ -1,14 +1,25 @@
 """Session tokens: signed JWTs whose `jti` claim is the id of a Session row."""
 
+from dataclasses import dataclass
+from datetime import datetime
+
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.models import Session, User
 
 
-def create_session_token(user: User) -> str:
+@dataclass(frozen=True)
+class NewSession:
+    token: str
+    user: User
+
+
+def create_session_token(user: User, *, password_reset_expires_at: datetime | None = None) -> str:
     token = AccessToken.for_user(user)
-    Session.objects.create(id=token["jti"], user=user)
+    Session.objects.create(
+        id=token["jti"], user=user, password_reset_expires_at=password_reset_expires_at
+    )
     return str(token)
 
 

@@ -1,3 +1,20 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from accounts.views.auth import (
+    LoginView,
+    LogoutView,
+    MagicLinkVerificationView,
+    MagicLinkView,
+    SignUpView,
+)
+from accounts.views.profile import CurrentUserView, PasswordView
+
+urlpatterns = [
+    path("auth/login", LoginView.as_view()),
+    path("auth/logout", LogoutView.as_view()),
+    path("auth/magic", MagicLinkView.as_view()),
+    path("auth/magic/verify", MagicLinkVerificationView.as_view()),
+    path("auth/signup", SignUpView.as_view()),
+    path("me", CurrentUserView.as_view()),
+    path("me/password", PasswordView.as_view()),
+]
