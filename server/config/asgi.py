@@ -4,5 +4,12 @@ from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+http_application = get_asgi_application()
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+# These modules need the settings and the app registry, which get_asgi_application loads.
+from common.body_limit import BodyLimitMiddleware  # noqa: E402
+from realtime.routing import websocket_application  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {"http": BodyLimitMiddleware(http_application), "websocket": websocket_application}
+)

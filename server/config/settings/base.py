@@ -66,6 +66,9 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
 USE_I18N = False
 
+MAX_BODY_MEGABYTES = 1
+MAX_BODY_MEGABYTES_BY_PATH = {"/imports": 50, "/me/avatar": 20, "/photos": 20}
+
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Pinfolio <no-reply@localhost>")
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(SERVER_DIRECTORY / "media"))
 STATIC_ROOT = SERVER_DIRECTORY / "staticfiles"
