@@ -1,6 +1,6 @@
-import type { Category, UserSummary, Visibility, VisitStatus } from '../api/generated';
+import type { Category, Tag, UserSummary, Visibility, VisitStatus } from '../api/generated';
 import type { Coordinates } from './geometry';
-import type { DisplayPhoto, PhotoSource } from './photo';
+import { type DisplayPhoto, type PhotoSource, toDisplayPhoto } from './photo';
 
 export type SyncState = 'pending' | 'synced' | 'failed';
 
@@ -30,4 +30,32 @@ export interface DisplayTag extends DisplayTagSummary {
   photos: DisplayPhoto[];
   createdAt: string;
   updatedAt: string;
+}
+
+/** The fields that the owner edits. */
+export type TagFields = Pick<
+  Tag,
+  | 'title'
+  | 'lat'
+  | 'lng'
+  | 'address'
+  | 'category'
+  | 'subcategory'
+  | 'labels'
+  | 'rating'
+  | 'note'
+  | 'visibility'
+  | 'visitStatus'
+>;
+
+/** Everything that Tag editor saves. */
+export interface TagInput {
+  fields: TagFields;
+  photos: DisplayPhoto[];
+  listIds: string[];
+}
+
+export function toDisplayTag(tag: Tag): DisplayTag {
+  const photos = tag.photos.map(toDisplayPhoto);
+  return { ...tag, photos, thumbnail: photos[0]?.thumbnail ?? null, syncState: 'synced' };
 }
