@@ -1,4 +1,5 @@
-import type { Bbox, Coordinates } from './geometry';
+import { type Bbox, type Coordinates, normalizeBbox } from './geometry';
+import { projectBbox, unprojectPoint, type WorldPoint, type WorldRectangle } from './mercator';
 
 export interface SearchArea {
   /** The name with its region or country, such as "Milan, Lombardy, Italy". */
@@ -6,4 +7,67 @@ export interface SearchArea {
   bbox: Bbox;
   center: Coordinates;
   placeType: 'country' | 'region' | 'town' | 'neighbourhood';
+}
+
+interface RoundedRectangle extends WorldRectangle {
+  cornerRadius: number;
+}
+
+const CORNER_RADIUS_RATIO = 0.08;
+const SEGMENTS_PER_CORNER = 18;
+const CAMERA_MARGIN_RATIO = 0.05;
+
+export function getAreaName({ label }: SearchArea): string {
+  return label.split(',')[0] ?? label;
+}
+
+/** Returns a circle around the bbox of a town, and the bbox with rounded corners otherwise. */
+function buildAreaShape({ bbox, placeType }: SearchArea): RoundedRectangle {
+  const { left, top, right, bottom } = projectBbox(bbox);
+  if (placeType === 'country' || placeType === 'region') {
+    const cornerRadius = Math.min(right - left, bottom - top) * CORNER_RADIUS_RATIO;
+    return { left, top, right, bottom, cornerRadius };
+  }
+  const radius = Math.hypot(right - left, bottom - top) / 2;
+  const centerX = (left + right) / 2;
+  const centerY = (top + bottom) / 2;
+  return {
+    left: centerX - radius,
+    top: centerY - radius,
+    right: centerX + radius,
+    bottom: centerY + radius,
+    cornerRadius: radius,
+  };
+}
+
+/** Returns a clockwise quarter circle. `quadrantIndex` 0 starts at the positive x axis. */
+function buildCornerArc(center: WorldPoint, radius: number, quadrantIndex: number): WorldPoint[] {
+  return Array.from({ length: SEGMENTS_PER_CORNER + 1 }, (_, vertexIndex) => {
+    const angle = ((quadrantIndex + vertexIndex / SEGMENTS_PER_CORNER) * Math.PI) / 2;
+    return { x: center.x + radius * Math.cos(angle), y: center.y + radius * Math.sin(angle) };
+  });
+}
+
+/** Returns the shaded polygon of `area`. Longitudes continue past 180 at the antimeridian. */
+export function buildAreaOutline(area: SearchArea): Coordinates[] {
+  const { left, top, right, bottom, cornerRadius: radius } = buildAreaShape(area);
+  // A map joins two vertices by the shorter route, so an edge wider than 180° needs its midpoint.
+  const centerX = (left + right) / 2;
+  return [
+    ...buildCornerArc({ x: right - radius, y: bottom - radius }, radius, 0),
+    { x: centerX, y: bottom },
+    ...buildCornerArc({ x: left + radius, y: bottom - radius }, radius, 1),
+    ...buildCornerArc({ x: left + radius, y: top + radius }, radius, 2),
+    { x: centerX, y: top },
+    ...buildCornerArc({ x: right - radius, y: top + radius }, radius, 3),
+  ].map(unprojectPoint);
+}
+
+/** Returns the box that the camera fits to show the whole outline of `area`. */
+export function buildOutlineBbox(area: SearchArea): Bbox {
+  const { left, top, right, bottom } = buildAreaShape(area);
+  const margin = (right - left) * CAMERA_MARGIN_RATIO;
+  const northWest = unprojectPoint({ x: left - margin, y: top - margin });
+  const southEast = unprojectPoint({ x: right + margin, y: bottom + margin });
+  return normalizeBbox(northWest.lng, southEast.lat, southEast.lng, northWest.lat);
 }
