@@ -99,6 +99,78 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /geo/reverse:
+    get:
+      operationId: getAddress
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - geo
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Address'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /geo/search:
+    get:
+      operationId: searchPlaces
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With lng, raises the rank of nearby places.
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      tags:
+      - geo
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceResults'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /me:
     get:
       operationId: getCurrentUser
@@ -182,12 +254,47 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    Address:
+      type: object
+      properties:
+        address:
+          type: string
+        city:
+          type: string
+          nullable: true
+        country:
+          type: string
+          nullable: true
+        countryCode:
+          type: string
+          nullable: true
+      required:
+      - address
+      - city
+      - country
+      - countryCode
     Category:
       enum:
       - restaurant
       - place
       - historical
       type: string
+    Coordinates:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
     CurrentUser:
       type: object
       description: The signed-in user's own account.
@@ -353,6 +460,52 @@ components:
       - thumbnailUrl
       - url
       - width
+    Place:
+      type: object
+      properties:
+        label:
+          type: string
+        bbox:
+          type: array
+          items:
+            type: number
+            format: double
+          description: minLng, minLat, maxLng, maxLat. minLng > maxLng crosses the
+            antimeridian.
+          maxItems: 4
+          minItems: 4
+        center:
+          $ref: '#/components/schemas/Coordinates'
+        placeType:
+          $ref: '#/components/schemas/PlaceType'
+        countryCode:
+          type: string
+        isExactMatch:
+          type: boolean
+          description: False when the query was completed or corrected.
+      required:
+      - bbox
+      - center
+      - countryCode
+      - isExactMatch
+      - label
+      - placeType
+    PlaceResults:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Place'
+      required:
+      - results
+    PlaceType:
+      enum:
+      - country
+      - region
+      - town
+      - neighbourhood
+      type: string
     SignUpRequest:
       type: object
       properties:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from geocoding.views import AddressView, PlaceSearchView
+
+urlpatterns = [
+    path("geo/reverse", AddressView.as_view()),
+    path("geo/search", PlaceSearchView.as_view()),
+]
