@@ -99,6 +99,141 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /blocks:
+    get:
+      operationId: listBlocks
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createBlock
+      tags:
+      - blocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /blocks/{userId}:
+    delete:
+      operationId: deleteBlock
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /friendships:
+    get:
+      operationId: listFriendships
+      tags:
+      - friendships
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendshipPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createFriendship
+      tags:
+      - friendships
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FriendshipCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Friendship'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /friendships/{friendshipId}:
+    patch:
+      operationId: updateFriendship
+      parameters:
+      - in: path
+        name: friendshipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - friendships
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFriendshipUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Friendship'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteFriendship
+      parameters:
+      - in: path
+        name: friendshipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - friendships
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /geo/reverse:
     get:
       operationId: getAddress
@@ -229,6 +364,24 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /reports:
+    post:
+      operationId: createReport
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /tags/{tagId}:
     get:
       operationId: getTag
@@ -249,6 +402,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Tag'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /users:
+    get:
+      operationId: searchUsers
+      parameters:
+      - in: query
+        name: handle
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserSummaryPage'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -273,6 +450,39 @@ components:
       - city
       - country
       - countryCode
+    Block:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - user
+    BlockCreateRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
+    BlockPage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+      required:
+      - nextCursor
+      - results
     Category:
       enum:
       - restaurant
@@ -330,6 +540,61 @@ components:
       - hasPassword
       - id
       - theme
+    Friendship:
+      type: object
+      description: A friendship or a friend request, as the requesting user sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromId:
+          type: string
+          format: uuid
+        toId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/FriendshipStatus'
+        otherUser:
+          $ref: '#/components/schemas/UserSummary'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - fromId
+      - id
+      - otherUser
+      - status
+      - toId
+    FriendshipCreateRequest:
+      type: object
+      properties:
+        toId:
+          type: string
+          format: uuid
+      required:
+      - toId
+    FriendshipPage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Friendship'
+      required:
+      - nextCursor
+      - results
+    FriendshipStatus:
+      enum:
+      - pending
+      - accepted
+      - declined
+      type: string
     LoginRequest:
       type: object
       properties:
@@ -422,6 +687,11 @@ components:
           maxLength: 128
       required:
       - newPassword
+    PatchedFriendshipUpdateRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/FriendshipStatus'
     PatchedProfileUpdateRequest:
       type: object
       properties:
@@ -506,6 +776,31 @@ components:
       - town
       - neighbourhood
       type: string
+    Reason:
+      enum:
+      - spam
+      - offensive
+      - wrongLocation
+      - other
+      type: string
+    ReportCreateRequest:
+      type: object
+      properties:
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/Reason'
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - reason
+      - targetId
+      - targetType
     SignUpRequest:
       type: object
       properties:
@@ -604,6 +899,12 @@ components:
       - updatedAt
       - visibility
       - visitStatus
+    TargetType:
+      enum:
+      - tag
+      - list
+      - user
+      type: string
     ThemeName:
       enum:
       - dark
@@ -628,6 +929,20 @@ components:
       - displayName
       - handle
       - id
+    UserSummaryPage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+      required:
+      - nextCursor
+      - results
     Visibility:
       enum:
       - public

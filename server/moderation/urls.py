@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from moderation.views import ReportCollectionView
+
+urlpatterns = [path("reports", ReportCollectionView.as_view())]
