@@ -1,0 +1,64 @@
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Theme } from '../../styles/theme';
+import { durations } from '../../styles/tokens';
+import { useThemedStyles } from '../../styles/useThemedStyles';
+import { ThemedText } from './ThemedText';
+
+// Clears both the tab bar and the taller action bar of Tag detail.
+const BOTTOM_CONTROLS_HEIGHT = 84;
+
+interface ToastMessageProps {
+  message: string | undefined;
+}
+
+/** Stays mounted without a message, so that it knows of a keyboard that is already open. */
+export function ToastMessage({ message }: ToastMessageProps) {
+  const styles = useThemedStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      {message !== undefined && (
+        <Animated.View
+          entering={FadeInDown.duration(durations.durationMedium)}
+          exiting={FadeOut.duration(durations.durationMedium)}
+          style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT }]}
+        >
+          <ThemedText
+            color="fgInverse"
+            role="status"
+            style={styles.message}
+            variant="controlMedium"
+          >
+            {message}
+          </ThemedText>
+        </Animated.View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const buildStyles = ({ colors, elevations, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    container: {
+      ...StyleSheet.absoluteFill,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      paddingHorizontal: spacing.space16,
+      pointerEvents: 'none',
+    },
+    toast: {
+      ...elevations.elevation3,
+      backgroundColor: colors.bgInverse,
+      borderRadius: radii.radius24,
+      justifyContent: 'center',
+      minHeight: 48,
+      paddingHorizontal: spacing.space24,
+      paddingVertical: spacing.space12,
+    },
+    message: { textAlign: 'center' },
+  });

@@ -1,0 +1,157 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { formatCount, joinMetadata } from '../../domain/formatting';
+import type { DisplayTagSummary } from '../../domain/tag';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { Theme } from '../../styles/theme';
+import { useThemedStyles } from '../../styles/useThemedStyles';
+import { MetadataBadge } from '../common/MetadataBadge';
+import { ScalePressable } from '../common/ScalePressable';
+import { StarRating } from '../common/StarRating';
+import { ThemedText } from '../common/ThemedText';
+import { BookmarkButton } from './BookmarkButton';
+import { LabelBadges } from './LabelBadges';
+import { TagLocationCaption } from './TagLocationCaption';
+import { TagThumbnail } from './TagThumbnail';
+import { buildTagAccessibilityHint } from './tagAccessibility';
+import {
+  SYNC_STATE_APPEARANCE,
+  VISIBILITY_APPEARANCE,
+  VISIT_STATUS_APPEARANCE,
+} from './tagAppearance';
+
+// The thumbnail, plus the margins and padding of a preview card.
+const WIDTH_BESIDE_LABELS = 168;
+
+export interface TagSummaryProps {
+  tag: DisplayTagSummary;
+  onPress: (tag: DisplayTagSummary) => void;
+  onSavePress?: (tag: DisplayTagSummary) => void;
+  isSaved?: boolean;
+  distanceMeters?: number | null;
+  rank?: number;
+  /** `browse` shows the city and the status badges; `search` shows the street and the labels. */
+  variant?: 'browse' | 'search';
+}
+
+interface TagSummaryRowProps extends TagSummaryProps {
+  hasBadges: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The content that TagListItem and TagPreviewCard share. */
+export function TagSummaryRow({
+  tag,
+  onPress,
+  onSavePress,
+  isSaved = false,
+  distanceMeters = null,
+  rank,
+  variant = 'browse',
+  hasBadges,
+  style,
+}: TagSummaryRowProps) {
+  const styles = useThemedStyles(buildStyles);
+  const isLargeText = useIsLargeText();
+  const street = variant === 'search' ? tag.address.split(',')[0] : undefined;
+  const hasLabelBadges =
+    variant === 'search' && tag.labels.length > 0 && tag.syncState === 'synced';
+  const saveCountText = `${formatCount(tag.saveCount)} ${tag.saveCount === 1 ? 'save' : 'saves'}`;
+
+  return (
+    <View style={style}>
+      <ScalePressable
+        accessibilityHint={buildTagAccessibilityHint(tag, distanceMeters)}
+        aria-label={tag.title}
+        onPress={() => onPress(tag)}
+        style={styles.row}
+      >
+        <View>
+          <TagThumbnail category={tag.category} size={96} source={tag.thumbnail} />
+          {rank !== undefined && (
+            <View style={styles.rankBadge}>
+              <ThemedText color="fgOnAccent" variant="captionMedium">{`#${rank}`}</ThemedText>
+            </View>
+          )}
+        </View>
+        <View style={styles.details}>
+          <ThemedText
+            numberOfLines={isLargeText ? 2 : 1}
+            style={onSavePress && styles.titleBesideBookmark}
+            variant="headingSmall"
+          >
+            {tag.title}
+          </ThemedText>
+          <TagLocationCaption
+            distanceMeters={distanceMeters}
+            locality={street || tag.city}
+            tag={tag}
+          />
+          <View style={styles.line}>
+            {tag.rating !== null && <StarRating rating={tag.rating} />}
+            <ThemedText
+              color="fgSecondary"
+              numberOfLines={1}
+              style={styles.ratingCaption}
+              variant="captionLarge"
+            >
+              {joinMetadata([
+                tag.rating === null && 'Not rated',
+                tag.saveCount > 0 && saveCountText,
+              ])}
+            </ThemedText>
+          </View>
+          {hasBadges && (
+            <View style={[styles.line, styles.badges]}>
+              {hasLabelBadges ? (
+                <LabelBadges labels={tag.labels} reservedWidth={WIDTH_BESIDE_LABELS} />
+              ) : (
+                <StatusBadges tag={tag} />
+              )}
+            </View>
+          )}
+        </View>
+      </ScalePressable>
+      {onSavePress && (
+        <BookmarkButton
+          isSaved={isSaved}
+          onPress={() => onSavePress(tag)}
+          style={styles.bookmark}
+          tagTitle={tag.title}
+        />
+      )}
+    </View>
+  );
+}
+
+function StatusBadges({ tag }: { tag: DisplayTagSummary }) {
+  const secondAppearance =
+    tag.syncState === 'synced'
+      ? VISIBILITY_APPEARANCE[tag.visibility]
+      : SYNC_STATE_APPEARANCE[tag.syncState];
+  return (
+    <>
+      <MetadataBadge {...VISIT_STATUS_APPEARANCE[tag.visitStatus]} />
+      <MetadataBadge {...secondAppearance} />
+    </>
+  );
+}
+
+const buildStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', gap: spacing.space12, padding: spacing.space8 },
+    rankBadge: {
+      backgroundColor: colors.accentFill,
+      borderRadius: radii.radiusFull,
+      left: 6,
+      paddingHorizontal: spacing.space8,
+      paddingVertical: 3,
+      position: 'absolute',
+      top: 6,
+    },
+    details: { flex: 1, gap: 3, justifyContent: 'center' },
+    titleBesideBookmark: { marginRight: 28 },
+    line: { alignItems: 'center', flexDirection: 'row', gap: 6, minHeight: 18 },
+    ratingCaption: { flexShrink: 1 },
+    badges: { marginTop: 3 },
+    bookmark: { position: 'absolute', right: 0, top: 0 },
+  });

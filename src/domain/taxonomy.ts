@@ -1,0 +1,26 @@
+import type { Category } from '../api/generated';
+import taxonomy from '../api/generated/taxonomy.json';
+import { zCategory } from '../api/generated/zod.gen';
+
+export interface Subcategory {
+  id: string;
+  label: string;
+}
+
+export const CATEGORIES: Category[] = zCategory.options;
+
+const categoryById = new Map(taxonomy.categories.map(category => [category.id, category]));
+
+export function getCategoryLabel(category: Category): string {
+  return categoryById.get(category)?.label ?? category;
+}
+
+export function getSubcategories(category: Category): Subcategory[] {
+  return categoryById.get(category)?.subcategories ?? [];
+}
+
+/** Returns the label of `category` when `subcategory` is null or unknown to this app version. */
+export function getSubcategoryLabel(category: Category, subcategory: string | null): string {
+  const match = getSubcategories(category).find(({ id }) => id === subcategory);
+  return match?.label ?? getCategoryLabel(category);
+}
