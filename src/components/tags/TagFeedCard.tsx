@@ -16,6 +16,7 @@ import { TagFeedMedia } from './TagFeedMedia';
 import { TagLocationCaption } from './TagLocationCaption';
 import { TagOwnerRow } from './TagOwnerRow';
 import { buildTagAccessibilityHint } from './tagAccessibility';
+import { SYNC_STATE_APPEARANCE } from './tagAppearance';
 
 // The screen margins, plus the bookmark button with its count.
 const WIDTH_BESIDE_LABELS = 92;
