@@ -22,8 +22,18 @@ def api_client(db):
 
 
 @pytest.fixture
-def user_client(user):
+def create_client(db):
+    """A function that returns a client authenticated as its argument."""
+
+    def create_authenticated_client(user):
+        client = APIClient()
+        client.force_authenticate(user)
+        return client
+
+    return create_authenticated_client
+
+
+@pytest.fixture
+def user_client(create_client, user):
     """A client that is authenticated as the `user` fixture."""
-    client = APIClient()
-    client.force_authenticate(user)
-    return client
+    return create_client(user)

@@ -1,7 +1,6 @@
-from collections.abc import Awaitable, Callable
 from http import HTTPStatus
-from typing import Any
 
+from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, HTTPScope
 from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
 from django.http import JsonResponse
@@ -10,8 +9,6 @@ from common.errors import build_error_response
 
 BYTES_PER_MEGABYTE = 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
-
-AsgiChannel = Callable[..., Awaitable[Any]]
 
 
 class BodyLimitMiddleware:
@@ -24,7 +21,7 @@ class BodyLimitMiddleware:
         self.handler = handler
 
     async def __call__(
-        self, scope: dict[str, Any], receive: AsgiChannel, send: AsgiChannel
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
         refusal = build_refusal(scope["path"], dict(scope["headers"]))
         if refusal is None:

@@ -1,8 +1,10 @@
 """Serializer fields that several apps use."""
 
 import math
+from datetime import datetime
 from typing import Any
 
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -15,6 +17,19 @@ class NormalizedCharField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> str:
         return normalize_text(super().to_internal_value(data))
+
+
+class DeviceTimeField(serializers.DateTimeField):
+    """A time from a device's clock, capped at the server's time, which is also the default.
+
+    Without the cap, one write from a fast clock would win over every later write.
+    """
+
+    def __init__(self) -> None:
+        super().__init__(default=timezone.now)
+
+    def to_internal_value(self, value: Any) -> datetime:
+        return min(super().to_internal_value(value), timezone.now())
 
 
 class FiniteFloatField(serializers.FloatField):

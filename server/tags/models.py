@@ -2,6 +2,7 @@ import uuid
 
 from django.contrib.gis.db.models import PointField
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.functions import RandomUUID
 from django.contrib.postgres.indexes import GinIndex, GistIndex
 from django.contrib.postgres.search import SearchVectorField
 from django.db import models
@@ -100,12 +101,25 @@ class Tag(SharedRecord):
         return self.title
 
 
+class PhotoSize(models.TextChoices):
+    FULL = "full"
+    FEED = "feed"
+    THUMBNAIL = "thumbnail"
+
+
+def get_photo_directory(owner_id: uuid.UUID) -> str:
+    return f"photos/{owner_id}"
+
+
 class Photo(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     owner = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     tag = models.ForeignKey(
         Tag, on_delete=models.CASCADE, null=True, blank=True, related_name="photos"
     )
+    # Names the files. It differs from `id`, so that deleting the files of a purged upload cannot
+    # delete those of a later upload with the same id.
+    file_id = models.UUIDField(db_default=RandomUUID(), editable=False)
     sort_index = models.PositiveSmallIntegerField(default=0)
     width = models.PositiveIntegerField()
     height = models.PositiveIntegerField()
@@ -119,12 +133,15 @@ class Photo(models.Model):
 
     @property
     def url(self) -> str:
-        return f"/photos/{self.id}/full"
+        return f"/photos/{self.id}/{PhotoSize.FULL}"
 
     @property
     def feed_url(self) -> str:
-        return f"/photos/{self.id}/feed"
+        return f"/photos/{self.id}/{PhotoSize.FEED}"
 
     @property
     def thumbnail_url(self) -> str:
-        return f"/photos/{self.id}/thumbnail"
+        return f"/photos/{self.id}/{PhotoSize.THUMBNAIL}"
+
+    def get_file_path(self, size: str) -> str:
+        return f"{get_photo_directory(self.owner_id)}/{self.file_id}-{size}.jpg"

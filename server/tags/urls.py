@@ -1,5 +1,11 @@
 from django.urls import path
 
-from tags.views import TagDetailView
+from tags.views import PhotoDetailView, PhotoFileView, PhotoUploadView, TagCreateView, TagDetailView
 
-urlpatterns = [path("tags/<uuid:tag_id>", TagDetailView.as_view())]
+urlpatterns = [
+    path("tags", TagCreateView.as_view()),
+    path("tags/<uuid:tag_id>", TagDetailView.as_view()),
+    path("photos", PhotoUploadView.as_view()),
+    path("photos/<uuid:photo_id>", PhotoDetailView.as_view()),
+    path("photos/<uuid:photo_id>/<slug:size>", PhotoFileView.as_view()),
+]

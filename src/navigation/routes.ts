@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { UserSummary } from '../api/generated';
+import type { PasswordPrompt, UserSummary } from '../api/generated';
 import type { Coordinates } from '../domain/geometry';
 
 export type MainTabParamList = {
@@ -15,8 +15,8 @@ type NewTagParams = { position?: Coordinates; title?: string; note?: string; add
 
 export type RootStackParamList = {
   SignIn: undefined;
-  SignUp: undefined;
-  MagicLinkSent: { email: string };
+  SignUp: { email: string } | undefined;
+  MagicLinkSent: { email: string; isPasswordReset: boolean };
   MagicLink: { token: string };
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   TagEditor: { tagId: string } | NewTagParams;
@@ -24,7 +24,7 @@ export type RootStackParamList = {
   ListDetail: { listId: string };
   UserProfile: { user: UserSummary };
   EditProfile: undefined;
-  Password: undefined;
+  Password: { prompt: PasswordPrompt } | undefined;
   BlockedUsers: undefined;
   DeleteAccount: undefined;
   Import: undefined;
