@@ -306,6 +306,131 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /lists:
+    get:
+      operationId: listLists
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+        description: Takes precedence over ownerScope.
+      - in: query
+        name: ownerScope
+        schema:
+          enum:
+          - mine
+          - friends
+          type: string
+          default: mine
+          minLength: 1
+      tags:
+      - lists
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagListPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createList
+      tags:
+      - lists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /lists/{listId}:
+    get:
+      operationId: getList
+      parameters:
+      - in: path
+        name: listId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lists
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagListDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateList
+      parameters:
+      - in: path
+        name: listId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedListUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteList
+      parameters:
+      - in: path
+        name: listId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lists
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /me:
     get:
       operationId: getCurrentUser
@@ -364,6 +489,80 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /photos:
+    post:
+      operationId: uploadPhoto
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /photos/{photoId}:
+    delete:
+      operationId: deletePhoto
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /photos/{photoId}/{size}:
+    get:
+      operationId: downloadPhoto
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: size
+        schema:
+          type: string
+          enum:
+          - feed
+          - full
+          - thumbnail
+        required: true
+      tags:
+      - photos
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /reports:
     post:
       operationId: createReport
@@ -380,6 +579,143 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /saves:
+    get:
+      operationId: listSaves
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: listId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: ownerScope
+        schema:
+          enum:
+          - others
+          type: string
+          minLength: 1
+        description: Leaves out the saves of the caller's own tags.
+      - in: query
+        name: tagId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - saves
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createSave
+      tags:
+      - saves
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteSave
+      parameters:
+      - in: query
+        name: listId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: saveId
+        schema:
+          type: string
+          format: uuid
+        description: The id of a create that can still arrive. It will get 410.
+      - in: query
+        name: tagId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saves
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /sync:
+    get:
+      operationId: pullChanges
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,18}$
+        description: The nextCursor value of the previous pull.
+      tags:
+      - sync
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tags:
+    post:
+      operationId: createTag
+      tags:
+      - tags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TagCreateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tag'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /tags/{tagId}:
@@ -403,6 +739,51 @@ paths:
               schema:
                 $ref: '#/components/schemas/Tag'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateTag
+      parameters:
+      - in: path
+        name: tagId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTagUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tag'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteTag
+      parameters:
+      - in: path
+        name: tagId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tags
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /users:
@@ -489,6 +870,41 @@ components:
       - place
       - historical
       type: string
+    ChangePage:
+      type: object
+      properties:
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+        lists:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagList'
+        deletedTagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        deletedListIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+        nextCursor:
+          type: string
+        hasMore:
+          type: boolean
+      required:
+      - deletedListIds
+      - deletedTagIds
+      - hasMore
+      - lists
+      - nextCursor
+      - tags
+      - user
     Coordinates:
       type: object
       properties:
@@ -595,6 +1011,31 @@ components:
       - accepted
       - declined
       type: string
+    ListCreateRequest:
+      type: object
+      description: Repeating an `id` returns the stored list unchanged.
+      properties:
+        description:
+          type: string
+          nullable: true
+          maxLength: 500
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        updatedAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - name
     LoginRequest:
       type: object
       properties:
@@ -692,6 +1133,29 @@ components:
       properties:
         status:
           $ref: '#/components/schemas/FriendshipStatus'
+    PatchedListUpdateRequest:
+      type: object
+      description: '`tagIds` only orders the list. Saves add and remove tags.'
+      properties:
+        description:
+          type: string
+          nullable: true
+          maxLength: 500
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
     PatchedProfileUpdateRequest:
       type: object
       properties:
@@ -707,6 +1171,59 @@ components:
           $ref: '#/components/schemas/ThemeName'
         defaultVisibility:
           $ref: '#/components/schemas/Visibility'
+    PatchedTagUpdateRequest:
+      type: object
+      description: '`lat` and `lng` change together, as do `category` and `subcategory`.'
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        address:
+          type: string
+          maxLength: 300
+        category:
+          $ref: '#/components/schemas/Category'
+        subcategory:
+          type: string
+          nullable: true
+          minLength: 1
+        labels:
+          type: array
+          items:
+            type: string
+            minLength: 1
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        note:
+          type: string
+          maxLength: 1000
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        visitStatus:
+          $ref: '#/components/schemas/VisitStatus'
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        updatedAt:
+          type: string
+          format: date-time
     Photo:
       type: object
       properties:
@@ -730,6 +1247,17 @@ components:
       - thumbnailUrl
       - url
       - width
+    PhotoUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Place:
       type: object
       properties:
@@ -801,6 +1329,64 @@ components:
       - reason
       - targetId
       - targetType
+    Save:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        listId:
+          type: string
+          format: uuid
+        tagId:
+          type: string
+          format: uuid
+        savedAt:
+          type: string
+          format: date-time
+        tag:
+          $ref: '#/components/schemas/Tag'
+      required:
+      - id
+      - listId
+      - savedAt
+      - tag
+      - tagId
+      - userId
+    SaveCreateRequest:
+      type: object
+      description: With an `id`, a delayed repeat of the request cannot restore a
+        removed save.
+      properties:
+        listId:
+          type: string
+          format: uuid
+        tagId:
+          type: string
+          format: uuid
+        id:
+          type: string
+          format: uuid
+      required:
+      - listId
+      - tagId
+    SavePage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Save'
+      required:
+      - nextCursor
+      - results
     SignUpRequest:
       type: object
       properties:
@@ -899,6 +1485,190 @@ components:
       - updatedAt
       - visibility
       - visitStatus
+    TagCreateRequest:
+      type: object
+      description: Repeating an `id` returns the stored tag unchanged.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        address:
+          type: string
+          maxLength: 300
+        category:
+          $ref: '#/components/schemas/Category'
+        subcategory:
+          type: string
+          nullable: true
+          minLength: 1
+        labels:
+          type: array
+          items:
+            type: string
+            minLength: 1
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        note:
+          type: string
+          maxLength: 1000
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        visitStatus:
+          $ref: '#/components/schemas/VisitStatus'
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        updatedAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - lat
+      - lng
+      - title
+    TagList:
+      type: object
+      description: A list whose tags, count and cover are those that the caller may
+        read.
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: '#/components/schemas/UserSummary'
+        name:
+          type: string
+        description:
+          type: string
+          nullable: true
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        tagCount:
+          type: integer
+        unavailableTagCount:
+          type: integer
+        coverPhotoUrl:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - coverPhotoUrl
+      - createdAt
+      - description
+      - id
+      - name
+      - owner
+      - ownerId
+      - tagCount
+      - tagIds
+      - unavailableTagCount
+      - updatedAt
+      - visibility
+    TagListDetail:
+      type: object
+      description: A list whose tags, count and cover are those that the caller may
+        read.
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: '#/components/schemas/UserSummary'
+        name:
+          type: string
+        description:
+          type: string
+          nullable: true
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        tagCount:
+          type: integer
+        unavailableTagCount:
+          type: integer
+        coverPhotoUrl:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+      required:
+      - coverPhotoUrl
+      - createdAt
+      - description
+      - id
+      - name
+      - owner
+      - ownerId
+      - tagCount
+      - tagIds
+      - tags
+      - unavailableTagCount
+      - updatedAt
+      - visibility
+    TagListPage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagList'
+      required:
+      - nextCursor
+      - results
     TargetType:
       enum:
       - tag

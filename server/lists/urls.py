@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from lists.views import ListCollectionView, ListDetailView, SaveCollectionView
+
+urlpatterns = [
+    path("lists", ListCollectionView.as_view()),
+    path("lists/<uuid:list_id>", ListDetailView.as_view()),
+    path("saves", SaveCollectionView.as_view()),
+]
