@@ -7,6 +7,8 @@ export interface SearchArea {
   bbox: Bbox;
   center: Coordinates;
   placeType: 'country' | 'region' | 'town' | 'neighbourhood';
+  /** False when the geocoder completed or corrected the query. */
+  isExactMatch: boolean;
 }
 
 interface RoundedRectangle extends WorldRectangle {

@@ -1,5 +1,4 @@
 export const MAX_QUERY_LENGTH = 200;
-const MAX_RECENT_QUERY_COUNT = 8;
 
 export type SearchQuery = {
   /** The whole query with its whitespace collapsed. */
@@ -20,10 +19,4 @@ export function parseSearchQuery(input: string): SearchQuery {
   return `${separator} ${placeName}`.toLowerCase() === 'near me'
     ? { text, keyword, scope: 'device' }
     : { text, keyword, scope: 'place', placeName };
-}
-
-/** Returns `recentQueries` with `query` first, without its earlier spelling in any letter case. */
-export function addRecentQuery(recentQueries: readonly string[], query: string): string[] {
-  const otherQueries = recentQueries.filter(other => other.toLowerCase() !== query.toLowerCase());
-  return [query, ...otherQueries].slice(0, MAX_RECENT_QUERY_COUNT);
 }

@@ -12,6 +12,7 @@ const FIJI_AREA: SearchArea = {
   bbox: [177, -19, -178, -16],
   center: { lat: -17.7, lng: 178 },
   placeType: 'country',
+  isExactMatch: true,
 };
 
 test('the name of an area is the first part of its label', () => {

@@ -1,0 +1,1 @@
+export const MARKER_Z_INDEX = { devicePosition: 1, pin: 2, cluster: 3, selectedPin: 4 } as const;
