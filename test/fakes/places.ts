@@ -9,6 +9,7 @@ export const CHICAGO_AREA: SearchArea = {
   bbox: [-87.8, 41.75, -87.45, 42.02],
   center: CHICAGO_CENTER,
   placeType: 'town',
+  isExactMatch: true,
 };
 
 export const MILAN_AREA: SearchArea = {
@@ -16,4 +17,5 @@ export const MILAN_AREA: SearchArea = {
   bbox: [9.04, 45.36, 9.34, 45.57],
   center: MILAN_CENTER,
   placeType: 'town',
+  isExactMatch: true,
 };
