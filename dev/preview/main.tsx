@@ -1,0 +1,32 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { createAppStore } from '../../src/store/createAppStore';
+import { startSession } from '../../src/store/sessionThunks';
+import { PhoneFrame } from './frame/PhoneFrame';
+import { SystemBars } from './frame/SystemBars';
+import { getLaunchOptions } from './launchOptions';
+import { createPreviewServices } from './services/createPreviewServices';
+import './phoneScreen.css';
+
+const MIN_FRAME_WINDOW_WIDTH = 760;
+
+const root = createRoot(document.getElementById('root') as HTMLElement);
+
+async function launchApp() {
+  const { session } = getLaunchOptions();
+  if (session !== undefined) {
+    await createAppStore(createPreviewServices()).dispatch(startSession(session));
+  }
+  root.render(
+    <>
+      <App services={createPreviewServices()} />
+      <SystemBars />
+    </>,
+  );
+}
+
+if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH) {
+  root.render(<PhoneFrame />);
+} else {
+  void launchApp();
+}
