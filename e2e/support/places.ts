@@ -1,0 +1,1 @@
+export { CHICAGO_CENTER, MILAN_CENTER } from '../../dev/preview/deviceState';
