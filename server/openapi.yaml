@@ -306,6 +306,22 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /health:
+    get:
+      operationId: getHealth
+      description: Answers 200 while PostgreSQL is reachable, and 503 otherwise. Redis
+        is not required.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /lists:
     get:
       operationId: listLists
@@ -1011,6 +1027,13 @@ components:
       - accepted
       - declined
       type: string
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
     ListCreateRequest:
       type: object
       description: Repeating an `id` returns the stored list unchanged.
@@ -1304,23 +1327,16 @@ components:
       - town
       - neighbourhood
       type: string
-    Reason:
-      enum:
-      - spam
-      - offensive
-      - wrongLocation
-      - other
-      type: string
     ReportCreateRequest:
       type: object
       properties:
         targetType:
-          $ref: '#/components/schemas/TargetType'
+          $ref: '#/components/schemas/ReportTargetType'
         targetId:
           type: string
           format: uuid
         reason:
-          $ref: '#/components/schemas/Reason'
+          $ref: '#/components/schemas/ReportReason'
         note:
           type: string
           default: ''
@@ -1329,6 +1345,19 @@ components:
       - reason
       - targetId
       - targetType
+    ReportReason:
+      enum:
+      - spam
+      - offensive
+      - wrongLocation
+      - other
+      type: string
+    ReportTargetType:
+      enum:
+      - tag
+      - list
+      - user
+      type: string
     Save:
       type: object
       properties:
@@ -1669,12 +1698,6 @@ components:
       required:
       - nextCursor
       - results
-    TargetType:
-      enum:
-      - tag
-      - list
-      - user
-      type: string
     ThemeName:
       enum:
       - dark

@@ -1,18 +1,34 @@
 """The API's error format: `{code, message, fieldErrors}`."""
 
+import logging
 from typing import Any
 
+from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from rest_framework.exceptions import NotFound, ValidationError
+from rest_framework import status
+from rest_framework.exceptions import APIException, NotFound, ValidationError
 from rest_framework.response import Response
 from rest_framework.serializers import as_serializer_error
 from rest_framework.views import exception_handler
+
+logger = logging.getLogger(__name__)
+
+
+class DatabaseUnavailableError(APIException):
+    """On 503 the app keeps a write pending. On 500 it would show the write as failed."""
+
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "service_unavailable"
+    default_detail = "The database is unavailable. Repeat the request later."
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, Http404):
         # One body for every 404, so that a hidden record is indistinguishable from an absent one.
         exception = NotFound()
+    elif isinstance(exception, OperationalError):
+        logger.error("A database operation failed: %s", exception)
+        exception = DatabaseUnavailableError()
     response = exception_handler(exception, context)
     if response is None:
         return None

@@ -4,6 +4,7 @@ from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+os.environ.setdefault("STATEMENT_TIMEOUT_SECONDS", "10")
 http_application = get_asgi_application()
 
 # These modules need the settings and the app registry, which get_asgi_application loads.

@@ -23,6 +23,8 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "FriendshipStatus": "friendships.models.FriendshipStatus",
+        "ReportReason": "moderation.models.ReportReason",
+        "ReportTargetType": "moderation.models.ReportTargetType",
         "ThemeName": "accounts.models.Theme",
         "Visibility": "accounts.models.Visibility",
     },

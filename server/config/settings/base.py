@@ -1,8 +1,11 @@
 """Settings that production, development and the tests share."""
 
+from typing import Any
+
 from config.settings.accounts import *  # noqa: F403
 from config.settings.api import *  # noqa: F403
 from config.settings.environment import SERVER_DIRECTORY, env
+from config.settings.logs import *  # noqa: F403
 from config.settings.tasks import *  # noqa: F403
 
 INSTALLED_APPS = [
@@ -35,7 +38,9 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "common.middleware.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
+    "common.middleware.JsonGZipMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -69,7 +74,10 @@ USE_I18N = False
 MAX_BODY_MEGABYTES = 1
 MAX_BODY_MEGABYTES_BY_PATH = {"/imports": 50, "/me/avatar": 20, "/photos": 20}
 
-DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Pinfolio <no-reply@localhost>")
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(SERVER_DIRECTORY / "media"))
 STATIC_ROOT = SERVER_DIRECTORY / "staticfiles"
 STATIC_URL = "static/"

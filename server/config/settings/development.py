@@ -14,6 +14,7 @@ DATABASES = {
     "default": build_database_settings(env.str("DATABASE_URL", default="postgres:///pinfolio"))
 }
 vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
+DEFAULT_FROM_EMAIL = "Pinfolio <no-reply@localhost>"
 
 if REDIS_URL:
     CHANNEL_LAYERS = {"default": build_redis_channel_layer(REDIS_URL)}
