@@ -687,6 +687,71 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /search:
+    get:
+      operationId: searchTags
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+      - in: query
+        name: category
+        schema:
+          enum:
+          - restaurant
+          - place
+          - historical
+          type: string
+          minLength: 1
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: ownerScope
+        schema:
+          enum:
+          - mine
+          - friends
+          - others
+          type: string
+          minLength: 1
+        description: '`others` is everyone but the caller.'
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: Keywords, without the place.
+        required: true
+      - in: query
+        name: subcategory
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: visitStatus
+        schema:
+          enum:
+          - visited
+          - planned
+          type: string
+          minLength: 1
+      tags:
+      - search
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /sync:
     get:
       operationId: pullChanges
@@ -713,6 +778,59 @@ paths:
         default:
           $ref: '#/components/responses/Error'
   /tags:
+    get:
+      operationId: listMapTags
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: category
+        schema:
+          enum:
+          - restaurant
+          - place
+          - historical
+          type: string
+          minLength: 1
+      - in: query
+        name: ownerScope
+        schema:
+          enum:
+          - mine
+          - friends
+          - others
+          type: string
+          minLength: 1
+        description: '`others` is everyone but the caller.'
+      - in: query
+        name: subcategory
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: visitStatus
+        schema:
+          enum:
+          - visited
+          - planned
+          type: string
+          minLength: 1
+      tags:
+      - tags
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagPinPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
     post:
       operationId: createTag
       tags:
@@ -800,6 +918,210 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /tags/feed:
+    get:
+      operationId: listFeedTags
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - restaurant
+          - place
+          - historical
+          type: string
+          minLength: 1
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: ownerScope
+        schema:
+          enum:
+          - mine
+          - friends
+          - others
+          type: string
+          minLength: 1
+        description: '`others` is everyone but the caller.'
+      - in: query
+        name: segment
+        schema:
+          enum:
+          - mine
+          - friends
+          - nearby
+          type: string
+          minLength: 1
+      - in: query
+        name: subcategory
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: visitStatus
+        schema:
+          enum:
+          - visited
+          - planned
+          type: string
+          minLength: 1
+      tags:
+      - tags
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tags/near:
+    get:
+      operationId: listNearTags
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - restaurant
+          - place
+          - historical
+          type: string
+          minLength: 1
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: ownerScope
+        schema:
+          enum:
+          - mine
+          - friends
+          - others
+          type: string
+          minLength: 1
+        description: '`others` is everyone but the caller.'
+      - in: query
+        name: subcategory
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: visitStatus
+        schema:
+          enum:
+          - visited
+          - planned
+          type: string
+          minLength: 1
+      tags:
+      - tags
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NearTagPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tags/popular:
+    get:
+      operationId: listPopularTags
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: category
+        schema:
+          enum:
+          - restaurant
+          - place
+          - historical
+          type: string
+          minLength: 1
+      - in: query
+        name: ownerScope
+        schema:
+          enum:
+          - mine
+          - friends
+          - others
+          type: string
+          minLength: 1
+        description: '`others` is everyone but the caller.'
+      - in: query
+        name: subcategory
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: visitStatus
+        schema:
+          enum:
+          - visited
+          - planned
+          type: string
+          minLength: 1
+      tags:
+      - tags
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagPage'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /users:
@@ -1121,6 +1443,23 @@ components:
           maxLength: 254
       required:
       - token
+    NearTagPage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+        radiusMeters:
+          type: integer
+      required:
+      - nextCursor
+      - radiusMeters
+      - results
     NewSession:
       type: object
       properties:
@@ -1696,6 +2035,99 @@ components:
           items:
             $ref: '#/components/schemas/TagList'
       required:
+      - nextCursor
+      - results
+    TagPage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+      required:
+      - nextCursor
+      - results
+    TagPin:
+      type: object
+      description: The fields that the map read and the full tag have in common.
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        address:
+          type: string
+        city:
+          type: string
+          nullable: true
+        category:
+          $ref: '#/components/schemas/Category'
+        subcategory:
+          type: string
+          nullable: true
+        labels:
+          type: array
+          items:
+            type: string
+        rating:
+          type: integer
+          nullable: true
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        visitStatus:
+          $ref: '#/components/schemas/VisitStatus'
+        saveCount:
+          type: integer
+        thumbnailUrl:
+          type: string
+          nullable: true
+      required:
+      - address
+      - category
+      - city
+      - id
+      - labels
+      - lat
+      - lng
+      - ownerId
+      - rating
+      - saveCount
+      - subcategory
+      - thumbnailUrl
+      - title
+      - visibility
+      - visitStatus
+    TagPinPage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagPin'
+        isTruncated:
+          type: boolean
+          description: True when results is a sample, so that cluster counts are lower
+            bounds.
+      required:
+      - isTruncated
       - nextCursor
       - results
     ThemeName:

@@ -16,7 +16,9 @@ SUBCATEGORY_LABELS_BY_CATEGORY: dict[str, dict[str, str]] = {
     for category in _TAXONOMY["categories"]
 }
 
-# Each word of a group matches every other word of that group.
-SYNONYM_GROUPS: list[frozenset[str]] = [
-    frozenset([word, *synonyms]) for word, synonyms in _TAXONOMY["synonyms"].items()
-]
+# Each word of a group matches every word of that group.
+SYNONYMS_BY_WORD: dict[str, frozenset[str]] = {
+    word: frozenset([group_name, *synonyms])
+    for group_name, synonyms in _TAXONOMY["synonyms"].items()
+    for word in [group_name, *synonyms]
+}

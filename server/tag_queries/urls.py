@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tag_queries.views import FeedView, NearTagsView, PopularTagsView, SearchView, TagCollectionView
+
+urlpatterns = [
+    path("search", SearchView.as_view()),
+    path("tags", TagCollectionView.as_view()),
+    path("tags/feed", FeedView.as_view()),
+    path("tags/near", NearTagsView.as_view()),
+    path("tags/popular", PopularTagsView.as_view()),
+]
