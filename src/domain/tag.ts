@@ -59,3 +59,19 @@ export function toDisplayTag(tag: Tag): DisplayTag {
   const photos = tag.photos.map(toDisplayPhoto);
   return { ...tag, photos, thumbnail: photos[0]?.thumbnail ?? null, syncState: 'synced' };
 }
+
+export function pickTagFields(tag: TagFields): TagFields {
+  return {
+    title: tag.title,
+    lat: tag.lat,
+    lng: tag.lng,
+    address: tag.address,
+    category: tag.category,
+    subcategory: tag.subcategory,
+    labels: tag.labels,
+    rating: tag.rating,
+    note: tag.note,
+    visibility: tag.visibility,
+    visitStatus: tag.visitStatus,
+  };
+}

@@ -1,0 +1,40 @@
+import type { ApiError, ApiErrorKind } from '../../api/apiErrors';
+import type { Client } from '../../api/generated/client';
+import type { SyncFailureReason } from '../../domain/syncFailure';
+import type { FileStorage } from '../../services/files';
+
+/** Operations with a lower value are sent first. */
+export const PRIORITY = {
+  /** Revokes other users' access to content: a deletion, a removal or a narrower visibility. */
+  revocation: 0,
+  tagFields: 1,
+  listsAndProfile: 2,
+  upload: 3,
+} as const;
+
+export interface RequestOptions {
+  client: Client;
+  signal?: AbortSignal;
+}
+
+/**
+ * Applies a response to the record's latest state, which can hold changes that the user made while
+ * the request was in flight. Null removes the record from the device.
+ */
+export type RecordUpdate<RecordT> = (record: RecordT) => RecordT | null;
+
+/** Sends one unsent change of a record. Repeating an operation has no further effect. */
+export interface SyncOperation<RecordT> {
+  priority: (typeof PRIORITY)[keyof typeof PRIORITY];
+  send: (options: RequestOptions, fileStorage: FileStorage) => Promise<RecordUpdate<RecordT>>;
+  /** The errors that complete the operation. Without it, a 410 removes the record. */
+  updateByErrorKind?: Partial<Record<ApiErrorKind, RecordUpdate<RecordT>>>;
+  getRefusalReason?: (error: ApiError) => SyncFailureReason;
+}
+
+export function buildEditBody<Values>(edit: {
+  editedAtMs: number;
+  values: Values;
+}): Values & { updatedAt: string } {
+  return { ...edit.values, updatedAt: new Date(edit.editedAtMs).toISOString() };
+}
