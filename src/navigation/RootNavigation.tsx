@@ -1,0 +1,41 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
+import { OverlayProvider } from '../components/common/OverlayProvider';
+import { useTheme } from '../styles/ThemeProvider';
+import type { Theme } from '../styles/theme';
+import { RootStack } from './RootStack';
+import type { RootStackParamList } from './routes';
+import { useDeepLinks } from './useDeepLinks';
+
+export function RootNavigation() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const openPendingLink = useDeepLinks(navigationRef);
+
+  return (
+    <NavigationContainer
+      onReady={openPendingLink}
+      onStateChange={openPendingLink}
+      ref={navigationRef}
+      theme={navigationTheme}
+    >
+      <OverlayProvider>
+        <RootStack />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
+
+function buildNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.bgScreen },
+  };
+}
