@@ -483,6 +483,54 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteCurrentUser
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/avatar:
+    put:
+      operationId: uploadAvatar
+      tags:
+      - me
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AvatarUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteAvatar
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /me/password:
     put:
       operationId: setPassword
@@ -1148,6 +1196,37 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /users/{userId}/avatar/{version}:
+    get:
+      operationId: downloadAvatar
+      description: A blocker still gets the avatar of a user whom they blocked, for
+        the Blocked users screen.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: version
+        schema:
+          type: string
+        required: true
+      tags:
+      - users
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     Address:
@@ -1169,6 +1248,14 @@ components:
       - city
       - country
       - countryCode
+    AvatarUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Block:
       type: object
       properties:

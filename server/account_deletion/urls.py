@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from account_deletion.views import DeletableCurrentUserView
+
+urlpatterns = [path("me", DeletableCurrentUserView.as_view())]

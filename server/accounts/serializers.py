@@ -58,6 +58,10 @@ class ProfileUpdateSerializer(serializers.Serializer):
     default_visibility = serializers.ChoiceField(Visibility.choices, required=False)
 
 
+class AvatarUploadSerializer(serializers.Serializer):
+    file = serializers.FileField()
+
+
 class PasswordUpdateSerializer(serializers.Serializer):
     new_password = PasswordField()
     current_password = PasswordField(

@@ -1,5 +1,6 @@
 from django.urls import path
 
+from friendships.avatar_views import AvatarDownloadView
 from friendships.views import (
     BlockCollectionView,
     BlockDetailView,
@@ -14,4 +15,5 @@ urlpatterns = [
     path("friendships", FriendshipCollectionView.as_view()),
     path("friendships/<uuid:friendship_id>", FriendshipDetailView.as_view()),
     path("users", UserSearchView.as_view()),
+    path("users/<uuid:user_id>/avatar/<str:version>", AvatarDownloadView.as_view()),
 ]

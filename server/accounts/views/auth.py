@@ -15,6 +15,7 @@ from accounts.serializers import (
     NewSessionSerializer,
     SignUpSerializer,
 )
+from accounts.throttling import enforce_rate_limits
 
 
 class AnonymousView(APIView):
@@ -31,6 +32,7 @@ class SignUpView(AnonymousView):
     def post(self, request: Request) -> Response:
         serializer = SignUpSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
+        enforce_rate_limits(request, action="sign_up", email=serializer.validated_data["email"])
         session = sign_up_user(**serializer.validated_data)
         return Response(NewSessionSerializer(session).data, status=status.HTTP_201_CREATED)
 
@@ -40,6 +42,7 @@ class LoginView(AnonymousView):
     def post(self, request: Request) -> Response:
         serializer = LoginSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
+        enforce_rate_limits(request, action="login", email=serializer.validated_data["email"])
         session = log_in_user(**serializer.validated_data)
         return Response(NewSessionSerializer(session).data)
 
@@ -51,6 +54,7 @@ class MagicLinkView(AnonymousView):
     def post(self, request: Request) -> Response:
         serializer = MagicLinkSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
+        enforce_rate_limits(request, action="magic_link", email=serializer.validated_data["email"])
         send_magic_link(**serializer.validated_data)
         return Response(status=status.HTTP_204_NO_CONTENT)
 

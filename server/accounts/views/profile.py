@@ -1,14 +1,18 @@
 from drf_spectacular.utils import extend_schema
+from rest_framework.parsers import MultiPartParser
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
+from accounts.avatars import delete_avatar, replace_avatar
 from accounts.passwords import set_password
 from accounts.serializers import (
+    AvatarUploadSerializer,
     CurrentUserSerializer,
     PasswordUpdateSerializer,
     ProfileUpdateSerializer,
 )
+from accounts.throttling import enforce_rate_limits
 from accounts.users import update_profile
 
 
@@ -29,6 +33,23 @@ class CurrentUserView(APIView):
         return Response(CurrentUserSerializer(user).data)
 
 
+class AvatarView(APIView):
+    parser_classes = [MultiPartParser]
+
+    @extend_schema(
+        operation_id="uploadAvatar", request=AvatarUploadSerializer, responses=CurrentUserSerializer
+    )
+    def put(self, request: AuthenticatedRequest) -> Response:
+        serializer = AvatarUploadSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        user = replace_avatar(user=request.user, **serializer.validated_data)
+        return Response(CurrentUserSerializer(user).data)
+
+    @extend_schema(operation_id="deleteAvatar", responses={200: CurrentUserSerializer})
+    def delete(self, request: AuthenticatedRequest) -> Response:
+        return Response(CurrentUserSerializer(delete_avatar(user=request.user)).data)
+
+
 class PasswordView(APIView):
     @extend_schema(
         operation_id="setPassword",
@@ -38,5 +59,6 @@ class PasswordView(APIView):
     def put(self, request: AuthenticatedRequest) -> Response:
         serializer = PasswordUpdateSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
+        enforce_rate_limits(request, action="password_change", email=request.user.email)
         user = set_password(session=request.auth, **serializer.validated_data)
         return Response(CurrentUserSerializer(user).data)

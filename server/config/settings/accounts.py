@@ -1,6 +1,8 @@
-"""Settings of users, passwords and sessions."""
+"""Settings of users, passwords, sessions and the links that open the app."""
 
 from datetime import timedelta
+
+from config.settings.environment import env
 
 AUTH_USER_MODEL = "accounts.User"
 AUTHENTICATION_BACKENDS = ["allauth.account.auth_backends.AuthenticationBackend"]
@@ -21,3 +23,20 @@ SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=180)}
 
 # A magic link is sent during its request, which the app abandons after 15 seconds.
 EMAIL_TIMEOUT = 10
+
+# A mobile carrier puts many phones behind one IP address, so the limits by client are higher.
+AUTH_THROTTLE_RATES = {
+    "login_by_address": "20/hour",
+    "login_by_client": "200/hour",
+    "magic_link_by_address": "6/hour",
+    "magic_link_by_client": "40/hour",
+    "password_change_by_address": "20/hour",
+    "password_change_by_client": "200/hour",
+    "sign_up_by_address": "20/hour",
+    "sign_up_by_client": "40/hour",
+}
+
+APP_IDENTIFIER = "app.pinfolio"
+APP_URL_SCHEME = "pinfolio"
+ANDROID_CERTIFICATE_FINGERPRINTS = env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", default="")

@@ -15,6 +15,7 @@ DATABASES = {
 }
 vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
 DEFAULT_FROM_EMAIL = "Pinfolio <no-reply@localhost>"
+AUTH_THROTTLE_RATES = {}
 
 if REDIS_URL:
     CHANNEL_LAYERS = {"default": build_redis_channel_layer(REDIS_URL)}

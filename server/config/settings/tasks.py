@@ -1,10 +1,19 @@
 """Settings of Celery."""
 
-from typing import Any
+from celery.schedules import crontab
 
 # Every task is idempotent, so the broker can redeliver one whose worker was interrupted.
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
 
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+DAILY_TASK_SCHEDULES = {
+    "account_deletion.tasks.purge_deleted_accounts": crontab(hour=3, minute=0),
+    "accounts.tasks.purge_expired_credentials": crontab(hour=3, minute=10),
+    "tags.tasks.purge_unattached_photos": crontab(hour=3, minute=20),
+    "tag_queries.tasks.purge_orphan_search_terms": crontab(hour=4, minute=0),
+}
+CELERY_BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": schedule}
+    for task_name, schedule in DAILY_TASK_SCHEDULES.items()
+}
