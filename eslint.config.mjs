@@ -39,6 +39,7 @@ const devicePackages = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-share',
 ];
 
