@@ -20,10 +20,12 @@ function buildTestVariables(suiteName: string) {
   return {
     DATABASE_URL: databaseUrl.href,
     DEBUG: 'false',
-    DJANGO_SETTINGS_MODULE: 'config.settings.development',
+    DJANGO_SETTINGS_MODULE: 'servers.test_settings',
     EMAIL_URL: `smtp://127.0.0.1:${TEST_PORTS.smtp}`,
+    LOG_LEVEL: 'ERROR',
     MEDIA_ROOT: path.join(PROJECT_DIRECTORY, '.cache/media', suiteName),
     PUBLIC_URL: TEST_PREVIEW_URL,
+    PYTHONPATH: '../dev',
     // Not the developer's REDIS_URL, whose worker would run these tasks on another database.
     REDIS_URL: serverVariables.TEST_REDIS_URL ?? '',
   };
@@ -35,7 +37,7 @@ export function resetTestDatabase(suiteName: string): void {
 }
 
 export function seedTestDatabase(suiteName: string): void {
-  runPython(['-m', 'seed'], { ...buildTestVariables(suiteName), PYTHONPATH: '../dev' });
+  runPython(['-m', 'seed'], buildTestVariables(suiteName));
 }
 
 /**
