@@ -719,7 +719,7 @@ paths:
         schema:
           type: string
           format: uuid
-        description: The id of a create that can still arrive. It will get 410.
+        description: A later create or removal with this id has no effect.
       - in: query
         name: tagId
         schema:

@@ -28,8 +28,13 @@ class IdConflictError(APIException):
     default_detail = "id is not available."
 
 
+def has_tombstone(owner: User, record_type: RecordType, record_id: UUID) -> bool:
+    tombstones = Tombstone.objects.filter(owner=owner, record_type=record_type, record_id=record_id)
+    return tombstones.exists()
+
+
 def check_not_deleted(owner: User, record_type: RecordType, record_id: UUID) -> None:
-    if Tombstone.objects.filter(owner=owner, record_type=record_type, record_id=record_id).exists():
+    if has_tombstone(owner, record_type, record_id):
         raise RecordDeletedError(f"The {record_type} {record_id} was deleted.")
 
 

@@ -52,7 +52,7 @@ class SaveCreateSerializer(SaveKeySerializer):
 
 class SaveDeleteSerializer(SaveKeySerializer):
     save_id = serializers.UUIDField(
-        default=None, help_text="The id of a create that can still arrive. It will get 410."
+        default=None, help_text="A later create or removal with this id has no effect."
     )
 
 

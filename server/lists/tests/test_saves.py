@@ -72,6 +72,29 @@ def test_create_that_arrives_after_the_removal_gets_410(
     assert response.status_code == 410
 
 
+def test_delayed_repeat_of_a_redundant_save_gets_410(user_client, save_tag, tag_list, public_tag):
+    save_id = uuid4()
+    save_tag(tag_list, public_tag)
+    save_tag(tag_list, public_tag, id=save_id)
+    user_client.delete(f"/saves?listId={tag_list.id}&tagId={public_tag.id}")
+
+    response = save_tag(tag_list, public_tag, id=save_id)
+
+    assert response.status_code == 410
+
+
+def test_delayed_repeat_of_a_removal_keeps_a_later_save(
+    user_client, save_tag, tag_list, public_tag
+):
+    removal_url = f"/saves?listId={tag_list.id}&tagId={public_tag.id}&saveId={uuid4()}"
+    user_client.delete(removal_url)
+    save_tag(tag_list, public_tag)
+
+    user_client.delete(removal_url)
+
+    assert tag_list.saves.count() == 1
+
+
 def test_others_scope_leaves_out_saves_of_own_tags(user, user_client, tag_list, public_tag):
     SaveFactory(tag_list=tag_list, tag=public_tag)
     SaveFactory(tag_list=tag_list, tag__owner=user)
