@@ -17,6 +17,14 @@ def fill_addresses(tags: Sequence[Tag]) -> None:
         tag.country = address.country
 
 
+def refill_address(tag: Tag, previous_position: Coordinates) -> None:
+    """Like `fill_addresses`, but also replace an address that came from `previous_position`."""
+    [previous_address] = find_addresses([previous_position])
+    if tag.address == previous_address.address:
+        tag.address = ""
+    fill_addresses([tag])
+
+
 def index_for_search(tags: Sequence[Tag]) -> None:
     """Set `search_vector` of each tag, and add its terms to the vocabulary."""
     all_terms: set[str] = set()

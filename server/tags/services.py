@@ -8,6 +8,7 @@ from django.shortcuts import get_object_or_404
 
 from accounts.models import RecordType, User
 from accounts.sync_versions import reserve_sync_version, reserve_sync_versions
+from common.geometry import Coordinates
 from friendships.record_writes import (
     IdConflictError,
     check_not_deleted,
@@ -16,7 +17,7 @@ from friendships.record_writes import (
     notify_record_change,
     register_edit,
 )
-from tags.derived_fields import fill_addresses, index_for_search
+from tags.derived_fields import fill_addresses, index_for_search, refill_address
 from tags.models import Photo, Tag
 from tags.photo_attachments import attach_photos
 from tags.photos import delete_photos
@@ -66,6 +67,7 @@ def update_tag(
     check_not_deleted(owner, RecordType.TAG, tag_id)
     tag = get_object_or_404(Tag, id=tag_id, owner=owner)
     previous_visibility = tag.visibility
+    previous_position = Coordinates(tag.lat, tag.lng)
 
     for field_name in register_edit(tag, values, updated_at):
         setattr(tag, field_name, values[field_name])
@@ -73,7 +75,7 @@ def update_tag(
         is_latest_order = bool(register_edit(tag, ["photo_ids"], updated_at))
         attach_photos(tag, photo_ids, is_latest_order=is_latest_order)
     if "lat" in values or not tag.address:
-        fill_addresses([tag])
+        refill_address(tag, previous_position)
     index_for_search([tag])
 
     tag.sync_version = sync_version
