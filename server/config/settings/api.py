@@ -9,9 +9,13 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["common.throttling.WriteThrottle"],
     "EXCEPTION_HANDLER": "common.errors.handle_api_exception",
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
+
+# An offline queue of 2,000 tags with five photos each takes at most 22,000 writes.
+MAX_WRITES_PER_HOUR = 30_000
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Pinfolio API",
