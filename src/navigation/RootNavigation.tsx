@@ -6,6 +6,8 @@ import {
 } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { OverlayProvider } from '../components/common/OverlayProvider';
+import { SaveToListProvider } from '../components/lists/SaveToListProvider';
+import { ModerationProvider } from '../components/moderation/ModerationProvider';
 import { useTheme } from '../styles/ThemeProvider';
 import type { Theme } from '../styles/theme';
 import { RootStack } from './RootStack';
@@ -26,7 +28,11 @@ export function RootNavigation() {
       theme={navigationTheme}
     >
       <OverlayProvider>
-        <RootStack />
+        <SaveToListProvider>
+          <ModerationProvider>
+            <RootStack />
+          </ModerationProvider>
+        </SaveToListProvider>
       </OverlayProvider>
     </NavigationContainer>
   );

@@ -1,0 +1,60 @@
+import { type ReactNode, useMemo } from 'react';
+import { useSessionState } from '../../hooks/useSessionState';
+import { ModalBottomSheet } from '../common/ModalBottomSheet';
+import { BlockDialog } from './BlockDialog';
+import { type Moderation, ModerationContext, type ModerationTarget } from './ModerationContext';
+import { ReportForm } from './ReportForm';
+import { useOnlineGuard } from './useOnlineGuard';
+
+interface ModerationPrompt {
+  action: 'block' | 'report';
+  target: ModerationTarget;
+}
+
+interface ModerationProviderProps {
+  children: ReactNode;
+}
+
+/** Holds the one report sheet and block dialog, so that no card or row mounts its own. */
+export function ModerationProvider({ children }: ModerationProviderProps) {
+  const runIfOnline = useOnlineGuard();
+  const [prompt, setPrompt] = useSessionState<ModerationPrompt>();
+  const closePrompt = () => setPrompt(null);
+
+  const moderation = useMemo<Moderation>(
+    () => ({
+      buildModerationItems: target => [
+        {
+          label: `Report ${target.targetType}`,
+          icon: 'alert-octagon-outline',
+          onPress: () => runIfOnline(() => setPrompt({ action: 'report', target })),
+        },
+        {
+          label: `Block @${target.owner.handle}`,
+          icon: 'account-cancel-outline',
+          isDestructive: true,
+          onPress: () => runIfOnline(() => setPrompt({ action: 'block', target })),
+        },
+      ],
+    }),
+    [runIfOnline, setPrompt],
+  );
+
+  return (
+    <ModerationContext value={moderation}>
+      {children}
+      {prompt?.action === 'report' && (
+        <ModalBottomSheet isVisible onClose={closePrompt} title="Why are you reporting this?">
+          <ReportForm onSent={closePrompt} target={prompt.target} />
+        </ModalBottomSheet>
+      )}
+      {prompt?.action === 'block' && (
+        <BlockDialog
+          onBlocked={prompt.target.onBlocked}
+          onClose={closePrompt}
+          user={prompt.target.owner}
+        />
+      )}
+    </ModerationContext>
+  );
+}

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { getFailureMessage } from '../../api/failureMessages';
+import { useCreateReportMutation } from '../../api/moderationApi';
+import {
+  reportFormSchema,
+  type ReportFormValues,
+  type ReportTarget,
+} from '../../domain/reportForm';
+import { FieldError } from '../common/FieldError';
+import { FormTextField } from '../common/FormTextField';
+import type { IconName } from '../common/Icon';
+import { OptionRow } from '../common/OptionRow';
+import { StatusBanner } from '../common/StatusBanner';
+import { TextButton } from '../common/TextButton';
+import { useToast } from '../common/ToastProvider';
+
+const REASON_OPTIONS: { reason: ReportFormValues['reason']; title: string; icon: IconName }[] = [
+  { reason: 'spam', title: 'Spam', icon: 'bullhorn-outline' },
+  { reason: 'offensive', title: 'Offensive content', icon: 'eye-off-outline' },
+  { reason: 'wrongLocation', title: 'Wrong or private location', icon: 'map-marker-alert-outline' },
+  { reason: 'other', title: 'Something else', icon: 'dots-horizontal' },
+];
+
+interface ReportFormProps {
+  target: ReportTarget;
+  onSent: () => void;
+}
+
+export function ReportForm({ target: { targetId, targetType }, onSent }: ReportFormProps) {
+  const [createReport, { error, isLoading }] = useCreateReportMutation();
+  const showToast = useToast();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { note: '' },
+  });
+  const { field: reasonField, fieldState: reasonState } = useController({
+    control,
+    name: 'reason',
+  });
+
+  const sendReport = handleSubmit(async values => {
+    const result = await createReport({ targetId, targetType, ...values });
+    if (!result.error) {
+      onSent();
+      showToast('Report sent');
+    }
+  });
+
+  return (
+    <>
+      <View aria-label="Reason" role="radiogroup">
+        {REASON_OPTIONS.map(({ reason, title, icon }) => (
+          <OptionRow
+            icon={icon}
+            isSelected={reason === reasonField.value}
+            key={reason}
+            onPress={() => reasonField.onChange(reason)}
+            title={title}
+          />
+        ))}
+      </View>
+      {reasonState.error?.message !== undefined && (
+        <FieldError message={reasonState.error.message} />
+      )}
+      <FormTextField control={control} label="Note (optional)" multiline name="note" />
+      {error && (
+        <StatusBanner
+          hue="danger"
+          icon="alert-circle"
+          title={getFailureMessage(error, "Couldn't send your report")}
+        />
+      )}
+      <TextButton isBusy={isLoading} label="Send report" onPress={() => void sendReport()} />
+    </>
+  );
+}
