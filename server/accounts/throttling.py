@@ -44,10 +44,13 @@ def enforce_rate_limits(request: Request, *, action: str, email: str) -> None:
 
     The client is checked first, so that a throttled client cannot exhaust the limit of `email`.
     """
-    throttles = [
-        IdentityThrottle(f"{action}_by_client", BaseThrottle().get_ident(request)),
-        IdentityThrottle(f"{action}_by_address", email),
-    ]
-    for throttle in throttles:
-        if not throttle.allow_request(request):
-            raise Throttled(wait=throttle.wait())
+    # A request through a Unix socket has no IP address.
+    if client_ip := BaseThrottle().get_ident(request):
+        _enforce_rate_limit(request, scope=f"{action}_by_client", identity=client_ip)
+    _enforce_rate_limit(request, scope=f"{action}_by_address", identity=email)
+
+
+def _enforce_rate_limit(request: Request, *, scope: str, identity: str) -> None:
+    throttle = IdentityThrottle(scope, identity)
+    if not throttle.allow_request(request):
+        raise Throttled(wait=throttle.wait())

@@ -60,6 +60,14 @@ def test_throttled_client_does_not_exhaust_the_limit_of_an_address():
     assert response.status_code == 204
 
 
+def test_requests_without_an_ip_address_do_not_share_a_limit():
+    post_credentials("/auth/magic", client_ip=None)
+
+    response = post_credentials("/auth/magic", email="second@example.com", client_ip=None)
+
+    assert response.status_code == 204
+
+
 def test_magic_link_remains_available_while_login_is_throttled():
     post_credentials("/auth/login")
 
