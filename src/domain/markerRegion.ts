@@ -1,5 +1,5 @@
-import { type Bbox, normalizeBbox, type Viewport } from './geometry';
-import { getWorldSizePoints, projectBbox, unprojectPoint } from './mercator';
+import type { Bbox, Viewport } from './geometry';
+import { getWorldSizePoints, projectBbox, unprojectRectangle } from './mercator';
 
 /** The area and the integer zoom level for which tags are requested and markers are mounted. */
 export interface MarkerRegion {
@@ -23,14 +23,11 @@ export function buildMarkerRegion(viewport: Viewport): MarkerRegion {
   const marginY = VERTICAL_MARGIN_POINTS / getWorldSizePoints(viewport.zoom);
   const { left, top, right, bottom } = projectBbox(viewport.bbox);
 
-  const topY = Math.floor((top - marginY) * cellCount) / cellCount;
-  const bottomY = Math.ceil((bottom + marginY) * cellCount) / cellCount;
-  const leftX = Math.floor((left - marginX) * cellCount) / cellCount;
-  const rightX = Math.ceil((right + marginX) * cellCount) / cellCount;
-  const northWest = unprojectPoint({ x: leftX, y: topY });
-  const southEast = unprojectPoint({ x: rightX, y: bottomY });
-  // The projection ends at 85°, and the map draws tags that are nearer to a pole on that edge.
-  const north = topY <= 0 ? 90 : northWest.lat;
-  const south = bottomY >= 1 ? -90 : southEast.lat;
-  return { bbox: normalizeBbox(northWest.lng, south, southEast.lng, north), zoom };
+  const bbox = unprojectRectangle({
+    left: Math.floor((left - marginX) * cellCount) / cellCount,
+    top: Math.floor((top - marginY) * cellCount) / cellCount,
+    right: Math.ceil((right + marginX) * cellCount) / cellCount,
+    bottom: Math.ceil((bottom + marginY) * cellCount) / cellCount,
+  });
+  return { bbox, zoom };
 }

@@ -1,4 +1,11 @@
-import { type Bbox, type Coordinates, getLongitudeSpan, toDegrees, toRadians } from './geometry';
+import {
+  type Bbox,
+  type Coordinates,
+  getLongitudeSpan,
+  normalizeBbox,
+  toDegrees,
+  toRadians,
+} from './geometry';
 
 /** A Web Mercator position. The world spans 0 to 1 on both axes, from its north-west corner. */
 export interface WorldPoint {
@@ -36,4 +43,13 @@ export function projectBbox(bbox: Bbox): WorldRectangle {
   const northWest = projectPosition({ lat: maxLat, lng: minLng });
   const southEast = projectPosition({ lat: minLat, lng: minLng + getLongitudeSpan(bbox) });
   return { left: northWest.x, top: northWest.y, right: southEast.x, bottom: southEast.y };
+}
+
+/** The projection ends at 85°, and a map draws positions that are nearer to a pole on that edge. */
+export function unprojectRectangle({ left, top, right, bottom }: WorldRectangle): Bbox {
+  const northWest = unprojectPoint({ x: left, y: top });
+  const southEast = unprojectPoint({ x: right, y: bottom });
+  const north = top <= 0 ? 90 : northWest.lat;
+  const south = bottom >= 1 ? -90 : southEast.lat;
+  return normalizeBbox(northWest.lng, south, southEast.lng, north);
 }

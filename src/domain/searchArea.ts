@@ -1,5 +1,11 @@
-import { type Bbox, type Coordinates, normalizeBbox } from './geometry';
-import { projectBbox, unprojectPoint, type WorldPoint, type WorldRectangle } from './mercator';
+import type { Bbox, Coordinates } from './geometry';
+import {
+  projectBbox,
+  unprojectPoint,
+  unprojectRectangle,
+  type WorldPoint,
+  type WorldRectangle,
+} from './mercator';
 
 export interface SearchArea {
   /** The name with its region or country, such as "Milan, Lombardy, Italy". */
@@ -69,7 +75,10 @@ export function buildAreaOutline(area: SearchArea): Coordinates[] {
 export function buildOutlineBbox(area: SearchArea): Bbox {
   const { left, top, right, bottom } = buildAreaShape(area);
   const margin = (right - left) * CAMERA_MARGIN_RATIO;
-  const northWest = unprojectPoint({ x: left - margin, y: top - margin });
-  const southEast = unprojectPoint({ x: right + margin, y: bottom + margin });
-  return normalizeBbox(northWest.lng, southEast.lat, southEast.lng, northWest.lat);
+  return unprojectRectangle({
+    left: left - margin,
+    top: top - margin,
+    right: right + margin,
+    bottom: bottom + margin,
+  });
 }

@@ -20,3 +20,11 @@ export function parseSearchQuery(input: string): SearchQuery {
     ? { text, keyword, scope: 'device' }
     : { text, keyword, scope: 'place', placeName };
 }
+
+/** Returns the text that may name a place: the place part, or a query that has no separator. */
+export function getGeocoderText(query: SearchQuery): string {
+  if (query.scope === 'place') {
+    return query.placeName;
+  }
+  return query.scope === 'viewport' ? query.text : '';
+}

@@ -16,7 +16,7 @@ export interface FilterableTag {
 }
 
 export interface Viewer {
-  userId: string;
+  userId: string | null;
   friendIds: ReadonlySet<string>;
 }
 

@@ -14,6 +14,8 @@ interface DevicePosition {
   lastKnownPosition: Coordinates | null;
   /** Reads the position, which may show the permission prompt, and stores it. */
   locateDevice: () => Promise<Coordinates>;
+  /** Reads the position only if the permission is granted. */
+  refreshPosition: () => Promise<void>;
 }
 
 const DevicePositionContext = createContext<DevicePosition | null>(null);
@@ -33,26 +35,27 @@ export function DevicePositionProvider({ children }: DevicePositionProviderProps
     return position;
   }, [geolocation]);
 
-  useEffect(() => {
-    async function refreshPosition() {
-      if (await geolocation.hasPermission()) {
-        // The user did not ask for this position, so a failure only keeps the previous one.
-        await locateDevice().catch(() => null);
-      } else {
-        setLastKnownPosition(null);
-      }
+  const refreshPosition = useCallback(async () => {
+    if (await geolocation.hasPermission()) {
+      // The user did not ask for this position, so a failure only keeps the previous one.
+      await locateDevice().catch(() => null);
+    } else {
+      setLastKnownPosition(null);
     }
+  }, [geolocation, locateDevice]);
+
+  useEffect(() => {
     void refreshPosition();
     return appLifecycle.addForegroundListener(isInForeground => {
       if (isInForeground) {
         void refreshPosition();
       }
     });
-  }, [appLifecycle, geolocation, locateDevice]);
+  }, [appLifecycle, refreshPosition]);
 
   const value = useMemo(
-    () => ({ lastKnownPosition, locateDevice }),
-    [lastKnownPosition, locateDevice],
+    () => ({ lastKnownPosition, locateDevice, refreshPosition }),
+    [lastKnownPosition, locateDevice, refreshPosition],
   );
   return <DevicePositionContext value={value}>{children}</DevicePositionContext>;
 }
