@@ -20,6 +20,10 @@ export function formatCount(count: number): string {
     : `${formatRounded(thousands / 1000)}M`;
 }
 
+export function formatSaveCount(saveCount: number): string {
+  return `${formatCount(saveCount)} ${saveCount === 1 ? 'save' : 'saves'}`;
+}
+
 export function formatQuantity(count: number, singular: string, plural = `${singular}s`): string {
   return `${integerFormat.format(count)} ${count === 1 ? singular : plural}`;
 }

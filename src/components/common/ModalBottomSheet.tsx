@@ -1,5 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,14 +17,25 @@ import { ThemedText } from './ThemedText';
 const MAX_HEIGHT_RATIO = 0.85;
 const SHEET_ANIMATION = { duration: durations.durationMedium, easing: Easing.out(Easing.cubic) };
 
+// BottomSheet takes a footer component, not an element. An inline one would remount on each render.
+const FooterContext = createContext<ReactNode>(null);
+
 interface ModalBottomSheetProps {
   isVisible: boolean;
   onClose: () => void;
   title?: string;
+  /** Stays fixed below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function ModalBottomSheet({ isVisible, onClose, title, children }: ModalBottomSheetProps) {
+export function ModalBottomSheet({
+  isVisible,
+  onClose,
+  title,
+  footer,
+  children,
+}: ModalBottomSheetProps) {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -35,37 +50,43 @@ export function ModalBottomSheet({ isVisible, onClose, title, children }: ModalB
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Animated.View
           exiting={SlideOutDown.duration(durations.durationMedium)}
-          pointerEvents="box-none"
+
           style={styles.container}
         >
-          <BottomSheet
-            accessibilityLabel={null}
-            accessibilityRole={null}
-            accessible={false}
-            animationConfigs={SHEET_ANIMATION}
-            backgroundComponent={null}
-            enablePanDownToClose
-            handleComponent={SheetHandle}
-            maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
-            onClose={onClose}
-            style={styles.sheet}
-            topInset={insets.top}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                aria-label={title}
-                role="dialog"
-                style={[styles.content, { marginBottom: insets.bottom }]}
+          <FooterContext value={footer}>
+            <BottomSheet
+              accessibilityLabel={null}
+              accessibilityRole={null}
+              accessible={false}
+              animationConfigs={SHEET_ANIMATION}
+              backgroundComponent={null}
+              enablePanDownToClose
+              footerComponent={footer ? SheetFooter : undefined}
+              handleComponent={SheetHandle}
+              maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+              onClose={onClose}
+              style={styles.sheet}
+              topInset={insets.top}
+            >
+              <BottomSheetScrollView
+                enableFooterMarginAdjustment={Boolean(footer)}
+                keyboardShouldPersistTaps="handled"
               >
-                {title !== undefined && (
-                  <ThemedText role="heading" variant="headingLarge">
-                    {title}
-                  </ThemedText>
-                )}
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
+                <View
+                  aria-label={title}
+                  role="dialog"
+                  style={[styles.content, { marginBottom: footer ? 0 : insets.bottom }]}
+                >
+                  {title !== undefined && (
+                    <ThemedText role="heading" variant="headingLarge">
+                      {title}
+                    </ThemedText>
+                  )}
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </FooterContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -75,6 +96,17 @@ export function ModalBottomSheet({ isVisible, onClose, title, children }: ModalB
 function SheetHandle() {
   const styles = useThemedStyles(buildStyles);
   return <View style={styles.handle} />;
+}
+
+function SheetFooter({ animatedFooterPosition }: BottomSheetFooterProps) {
+  const styles = useThemedStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  const footer = useContext(FooterContext);
+  return (
+    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition} style={styles.footer}>
+      <View style={{ marginBottom: insets.bottom }}>{footer}</View>
+    </BottomSheetFooter>
+  );
 }
 
 const buildStyles = ({ colors, elevations, radii, spacing }: Theme) =>
@@ -93,6 +125,12 @@ const buildStyles = ({ colors, elevations, radii, spacing }: Theme) =>
       height: 4,
       marginVertical: spacing.space8,
       width: 36,
+    },
+    footer: {
+      backgroundColor: colors.bgElevated,
+      paddingBottom: spacing.space16,
+      paddingHorizontal: spacing.space24,
+      paddingTop: spacing.space8,
     },
     content: {
       gap: spacing.space12,

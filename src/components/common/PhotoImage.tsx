@@ -1,7 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { buildAuthorizationHeaders } from '../../api/apiClient';
 import type { PhotoSource } from '../../domain/photo';
 import { useServices } from '../../services/ServicesContext';
+import { selectIsOnline } from '../../store/deviceSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectToken } from '../../store/sessionSlice';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 
@@ -27,21 +31,27 @@ export function PhotoImage({
 }: PhotoImageProps) {
   const { CachedImage, config, fileStorage } = useServices();
   const styles = useThemedStyles(buildStyles);
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const token = useAppSelector(selectToken);
+  const isOnline = useAppSelector(selectIsOnline);
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
   const uri =
     'url' in source ? config.serverUrl + source.url : fileStorage.getPhotoUri(source.fileName);
 
-  if (uri === failedUri) {
+  // Includes isOnline, so that an image that failed offline loads after reconnecting.
+  const attemptKey = `${uri},${isOnline}`;
+
+  if (attemptKey === failedAttemptKey) {
     return fallback ?? <View style={[styles.frame, style]} />;
   }
   return (
     <View style={[styles.frame, style]}>
       <CachedImage
         accessibilityLabel={accessibilityLabel}
+        headers={'url' in source && token !== null ? buildAuthorizationHeaders(token) : undefined}
         // Without a key, a recycled list row shows its previous image until the next one loads.
         key={uri}
         onError={() => {
-          setFailedUri(uri);
+          setFailedAttemptKey(attemptKey);
           onError?.();
         }}
         onLoad={onLoad}

@@ -7,7 +7,7 @@ import { IconTile } from './IconTile';
 import { TextButton } from './TextButton';
 import { ThemedText } from './ThemedText';
 
-interface PlaceholderAction {
+export interface PlaceholderAction {
   label: string;
   onPress: () => void;
   isBusy?: boolean;

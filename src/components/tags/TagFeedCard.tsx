@@ -3,7 +3,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatRelativeTime } from '../../domain/formatting';
 import type { DisplayTag } from '../../domain/tag';
+import { useDistanceMeters } from '../../hooks/useDistanceMeters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsTagSaved } from '../../store/listSelectors';
+import { selectCurrentUserId } from '../../store/profileSelectors';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { MetadataBadge } from '../common/MetadataBadge';
@@ -11,9 +15,12 @@ import { ScalePressable } from '../common/ScalePressable';
 import { StarRating } from '../common/StarRating';
 import { ThemedText } from '../common/ThemedText';
 import { VisibilityCaption } from '../common/VisibilityCaption';
+import { useSaveToList } from '../lists/SaveToListContext';
+import { BookmarkButton } from './BookmarkButton';
 import { LabelBadges } from './LabelBadges';
 import { TagFeedMedia } from './TagFeedMedia';
 import { TagLocationCaption } from './TagLocationCaption';
+import { TagOverflowMenu } from './TagOverflowMenu';
 import { TagOwnerRow } from './TagOwnerRow';
 import { buildTagAccessibilityHint } from './tagAccessibility';
 import { SYNC_STATE_APPEARANCE } from './tagAppearance';
@@ -23,16 +30,16 @@ const WIDTH_BESIDE_LABELS = 92;
 
 interface TagFeedCardProps {
   tag: DisplayTag;
-  distanceMeters?: number | null;
 }
 
-export const TagFeedCard = memo(function TagFeedCardContent({
-  tag,
-  distanceMeters = null,
-}: TagFeedCardProps) {
+export const TagFeedCard = memo(function TagFeedCardContent({ tag }: TagFeedCardProps) {
   const navigation = useNavigation();
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
+  const distanceMeters = useDistanceMeters(tag);
+  const openSaveToList = useSaveToList();
+  const isOwnTag = useAppSelector(selectCurrentUserId) === tag.ownerId;
+  const isSaved = useAppSelector(state => selectIsTagSaved(state, tag.id));
 
   return (
     <View style={styles.card}>
@@ -44,10 +51,15 @@ export const TagFeedCard = memo(function TagFeedCardContent({
               visibility={tag.visibility}
             />
           }
-          isCurrentUser={false}
+          isCurrentUser={isOwnTag}
           owner={tag.owner}
         />
-        {tag.syncState !== 'synced' && (
+        {tag.syncState === 'synced' ? (
+          // The key closes an open menu or dialog when the list recycles this card for another tag.
+          <View key={tag.id} style={styles.menu}>
+            <TagOverflowMenu tag={tag} />
+          </View>
+        ) : (
           <View>
             <MetadataBadge {...SYNC_STATE_APPEARANCE[tag.syncState]} />
           </View>
@@ -80,6 +92,13 @@ export const TagFeedCard = memo(function TagFeedCardContent({
           )}
         </View>
       </ScalePressable>
+      <BookmarkButton
+        isSaved={isSaved}
+        onPress={() => openSaveToList(tag)}
+        saveCount={tag.saveCount}
+        style={styles.bookmark}
+        tagTitle={tag.title}
+      />
     </View>
   );
 });
@@ -101,6 +120,13 @@ const buildStyles = ({ spacing }: Theme) =>
     heading: { columnGap: spacing.space12, marginTop: spacing.space8 },
     inlineHeading: { flexDirection: 'row', justifyContent: 'space-between' },
     title: { flexShrink: 1 },
+    menu: { marginRight: -10 },
+    bookmark: {
+      bottom: 0,
+      justifyContent: 'flex-end',
+      position: 'absolute',
+      right: spacing.space16,
+    },
     rating: { paddingVertical: 3 },
     metadata: { gap: spacing.space8, marginRight: 56, marginTop: 2 },
   });

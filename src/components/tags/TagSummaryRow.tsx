@@ -1,5 +1,5 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { formatCount, joinMetadata } from '../../domain/formatting';
+import { formatSaveCount, joinMetadata } from '../../domain/formatting';
 import type { DisplayTagSummary } from '../../domain/tag';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Theme } from '../../styles/theme';
@@ -55,7 +55,6 @@ export function TagSummaryRow({
   const street = variant === 'search' ? tag.address.split(',')[0] : undefined;
   const hasLabelBadges =
     variant === 'search' && tag.labels.length > 0 && tag.syncState === 'synced';
-  const saveCountText = `${formatCount(tag.saveCount)} ${tag.saveCount === 1 ? 'save' : 'saves'}`;
 
   return (
     <View style={style}>
@@ -96,7 +95,7 @@ export function TagSummaryRow({
             >
               {joinMetadata([
                 tag.rating === null && 'Not rated',
-                tag.saveCount > 0 && saveCountText,
+                tag.saveCount > 0 && formatSaveCount(tag.saveCount),
               ])}
             </ThemedText>
           </View>

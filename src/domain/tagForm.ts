@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import type { Visibility } from '../api/generated';
+import { zCategory, zVisibility, zVisitStatus } from '../api/generated/zod.gen';
+import type { Coordinates } from './geometry';
+import { displayPhotoSchema } from './photo';
+import type { DisplayTag, TagInput } from './tag';
+import { countCharacters, normalizeText } from './text';
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 1000;
+export const MAX_LABEL_COUNT = 10;
+const MAX_LABEL_LENGTH = 24;
+const MAX_ADDRESS_LENGTH = 300;
+
+/** The Latin, full-width, ideographic and Arabic commas. */
+export const LABEL_SEPARATOR_PATTERN = /[,，、،]/;
+
+const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+
+/** The editor's state. It accepts invalid text, so that an unfinished draft can be restored. */
+export const tagFormValuesSchema = z.object({
+  photos: z.array(displayPhotoSchema),
+  title: z.string(),
+  address: z.string(),
+  position: coordinatesSchema.nullable(),
+  visitStatus: zVisitStatus,
+  rating: z.int().min(1).max(5).nullable(),
+  category: zCategory,
+  subcategory: z.string().nullable(),
+  /** `inputText` is typed but not yet added. Saving adds it. */
+  labels: z.object({ addedLabels: z.array(z.string()), inputText: z.string() }),
+  note: z.string(),
+  visibility: zVisibility,
+  listIds: z.array(z.string()),
+});
+
+export type TagFormValues = z.infer<typeof tagFormValuesSchema>;
+
+export const labelsSchema = tagFormValuesSchema.shape.labels
+  .transform(({ addedLabels, inputText }) => {
+    const typedLabels = inputText.toLowerCase().split(LABEL_SEPARATOR_PATTERN).map(normalizeText);
+    return [...new Set([...addedLabels, ...typedLabels])].filter(label => label !== '');
+  })
+  .refine(labels => labels.length <= MAX_LABEL_COUNT, `You can add up to ${MAX_LABEL_COUNT} labels`)
+  .refine(
+    labels => labels.every(label => countCharacters(label) <= MAX_LABEL_LENGTH),
+    `Labels must be ${MAX_LABEL_LENGTH} characters or fewer`,
+  );
+
+function buildTextSchema(fieldLabel: string, maxLength: number) {
+  return z
+    .string()
+    .transform(normalizeText)
+    .refine(
+      text => countCharacters(text) <= maxLength,
+      `${fieldLabel} must be ${maxLength.toLocaleString('en')} characters or fewer`,
+    );
+}
+
+export const tagFormSchema = tagFormValuesSchema
+  .extend({
+    title: buildTextSchema('Title', MAX_TITLE_LENGTH).refine(title => title !== '', 'Add a title'),
+    address: buildTextSchema('Address', MAX_ADDRESS_LENGTH),
+    position: coordinatesSchema
+      .nullable()
+      .pipe(z.object(coordinatesSchema.shape, 'Place the pin on the map')),
+    labels: labelsSchema,
+    note: buildTextSchema('Note', MAX_NOTE_LENGTH),
+  })
+  .transform(({ position, photos, listIds, ...fields }): TagInput => ({
+    fields: { ...fields, ...position },
+    photos,
+    listIds,
+  }));
+
+export interface NewTagPrefill {
+  position?: Coordinates;
+  title?: string;
+  note?: string;
+  address?: string;
+}
+
+export function buildNewTagValues(prefill: NewTagPrefill, visibility: Visibility): TagFormValues {
+  return {
+    photos: [],
+    title: prefill.title ?? '',
+    address: prefill.address ?? '',
+    position: prefill.position ?? null,
+    visitStatus: 'visited',
+    rating: null,
+    category: 'place',
+    subcategory: null,
+    labels: { addedLabels: [], inputText: '' },
+    note: prefill.note ?? '',
+    visibility,
+    listIds: [],
+  };
+}
+
+export function buildExistingTagValues(tag: DisplayTag, listIds: string[]): TagFormValues {
+  return {
+    photos: tag.photos,
+    title: tag.title,
+    address: tag.address,
+    position: { lat: tag.lat, lng: tag.lng },
+    visitStatus: tag.visitStatus,
+    rating: tag.rating,
+    category: tag.category,
+    subcategory: tag.subcategory,
+    labels: { addedLabels: tag.labels, inputText: '' },
+    note: tag.note,
+    visibility: tag.visibility,
+    listIds,
+  };
+}
