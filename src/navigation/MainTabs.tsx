@@ -6,12 +6,14 @@ import { FriendsScreen } from '../screens/friends/FriendsScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { useTagDraftRestoration } from '../screens/tagEditor/hooks/useTagDraftRestoration';
 import type { MainTabParamList } from './routes';
 
 const Tabs = createBottomTabNavigator<MainTabParamList>();
 
 export function MainTabs() {
   const requestCount = useIncomingRequestCount();
+  useTagDraftRestoration();
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

@@ -75,7 +75,7 @@ export function ModalBottomSheet({
                 <View
                   aria-label={title}
                   role="dialog"
-                  style={[styles.content, { marginBottom: footer ? 0 : insets.bottom }]}
+                  style={[styles.content, !footer && { marginBottom: insets.bottom }]}
                 >
                   {title !== undefined && (
                     <ThemedText role="heading" variant="headingLarge">

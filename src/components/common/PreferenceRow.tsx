@@ -12,6 +12,7 @@ interface PreferenceRowProps {
   value?: string;
   onPress?: () => void;
   trailing?: ReactNode;
+  hasChevron?: boolean;
   isDestructive?: boolean;
 }
 
@@ -21,6 +22,7 @@ export function PreferenceRow({
   value,
   onPress,
   trailing,
+  hasChevron = true,
   isDestructive = false,
 }: PreferenceRowProps) {
   const styles = useThemedStyles(buildStyles);
@@ -55,7 +57,7 @@ export function PreferenceRow({
       style={styles.row}
     >
       {content}
-      <Icon color="fgTertiary" name="chevron-right" size={20} />
+      {hasChevron && <Icon color="fgTertiary" name="chevron-right" size={20} />}
     </ScalePressable>
   );
 }

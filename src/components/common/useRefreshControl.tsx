@@ -5,7 +5,7 @@ import { useToast } from './ToastProvider';
 
 /** Returns the `refreshControl` of a list. `refreshContent` resolves like a query's `refetch`. */
 export function useRefreshControl(
-  refreshContent: () => Promise<{ error?: unknown }>,
+  refreshContent: () => Promise<{ error?: unknown } | void>,
 ): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const showToast = useToast();
@@ -13,9 +13,9 @@ export function useRefreshControl(
 
   async function runRefresh() {
     setIsRefreshing(true);
-    const { error } = await refreshContent();
+    const result = await refreshContent();
     setIsRefreshing(false);
-    if (error) {
+    if (result?.error) {
       showToast("Couldn't refresh");
     }
   }

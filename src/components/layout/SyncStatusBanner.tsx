@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { formatQuantity } from '../../domain/formatting';
+import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -81,19 +81,6 @@ function formatRetryMessage(remainingSeconds: number | null): string {
     return 'Still saved on this phone';
   }
   return remainingSeconds > 0 ? `Trying again in ${remainingSeconds} s` : 'Trying again…';
-}
-
-function useRemainingSeconds(deadlineMs: number | null): number | null {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    if (deadlineMs === null) {
-      return undefined;
-    }
-    setNowMs(Date.now());
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, [deadlineMs]);
-  return deadlineMs === null ? null : Math.ceil((deadlineMs - nowMs) / 1000);
 }
 
 const buildStyles = ({ spacing }: Theme) =>

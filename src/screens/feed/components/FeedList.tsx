@@ -1,10 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useRefreshControl } from '../../../components/common/useRefreshControl';
 import { TagFeedCard } from '../../../components/tags/TagFeedCard';
 import type { DisplayTag } from '../../../domain/tag';
-import { useTheme } from '../../../styles/ThemeProvider';
 
 // FlashList's default would keep a newly added tag above the top edge of the screen.
 const SCROLL_ANCHORING = { disabled: true };
@@ -14,7 +14,7 @@ interface FeedListProps {
   /** Shown instead of the list while `tags` is empty. */
   placeholder: ReactElement;
   footer?: ReactElement | null;
-  onRefresh: () => Promise<void>;
+  onRefresh: () => Promise<{ error?: unknown } | void>;
   onEndReached?: () => void;
 }
 
@@ -23,26 +23,9 @@ function renderCard({ item }: { item: DisplayTag }) {
 }
 
 export function FeedList({ tags, placeholder, footer, onRefresh, onEndReached }: FeedListProps) {
-  const { colors } = useTheme();
   const listRef = useRef<FlashListRef<DisplayTag>>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
   useScrollToTop(listRef);
-
-  async function refreshFeed() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
-
-  const refreshControl = (
-    <RefreshControl
-      colors={[colors.accentFg]}
-      onRefresh={() => void refreshFeed()}
-      progressBackgroundColor={colors.bgElevated}
-      refreshing={isRefreshing}
-      tintColor={colors.accentFg}
-    />
-  );
 
   if (tags.length === 0) {
     return (

@@ -1,12 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { toApiError } from '../../../api/apiErrors';
 import { type FeedQuery, useListFeedTagsInfiniteQuery } from '../../../api/tagsApi';
-import { ErrorPlaceholder } from '../../../components/common/ErrorPlaceholder';
-import { OfflinePlaceholder } from '../../../components/common/OfflinePlaceholder';
+import { QueryErrorPlaceholder } from '../../../components/common/QueryErrorPlaceholder';
 import { Spinner } from '../../../components/common/Spinner';
 import { TextButton } from '../../../components/common/TextButton';
-import { useToast } from '../../../components/common/ToastProvider';
 import { TagFeedCardSkeleton } from '../../../components/tags/TagFeedCardSkeleton';
 import { toDisplayTag } from '../../../domain/tag';
 import { FeedList } from './FeedList';
@@ -17,39 +14,29 @@ interface ServerFeedProps {
 }
 
 export function ServerFeed({ query, emptyPlaceholder }: ServerFeedProps) {
-  const showToast = useToast();
-  const { data, error, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useListFeedTagsInfiniteQuery(query);
+  const feed = useListFeedTagsInfiniteQuery(query);
   const tags = useMemo(
-    () => data?.pages.flatMap(page => page.results.map(toDisplayTag)) ?? [],
-    [data],
+    () => feed.data?.pages.flatMap(page => page.results.map(toDisplayTag)) ?? [],
+    [feed.data],
   );
 
-  async function refreshFeed() {
-    const result = await refetch({ refetchCachedPages: false });
-    if (result.isError && tags.length > 0) {
-      showToast("Couldn't refresh");
-    }
-  }
-
   function loadNextPage() {
-    if (hasNextPage && !isFetching) {
-      void fetchNextPage();
+    if (feed.hasNextPage && !feed.isFetching) {
+      void feed.fetchNextPage();
     }
   }
 
   function renderPlaceholder() {
-    if (isError) {
-      const Placeholder =
-        toApiError(error).kind === 'unreachable' ? OfflinePlaceholder : ErrorPlaceholder;
-      return <Placeholder onRetry={() => void refetch()} />;
+    if (feed.isError) {
+      return <QueryErrorPlaceholder query={feed} />;
     }
-    return data ? emptyPlaceholder : <TagFeedCardSkeleton />;
+    return feed.data ? emptyPlaceholder : <TagFeedCardSkeleton />;
   }
 
+  // The button is the retry for a page that failed to load.
   const footer = (
     <View style={styles.footer}>
-      {isFetching ? (
+      {feed.isFetching ? (
         <Spinner label="Loading more" />
       ) : (
         <TextButton isCompact label="Load more" onPress={loadNextPage} variant="secondary" />
@@ -59,9 +46,9 @@ export function ServerFeed({ query, emptyPlaceholder }: ServerFeedProps) {
 
   return (
     <FeedList
-      footer={hasNextPage ? footer : null}
+      footer={feed.hasNextPage ? footer : null}
       onEndReached={loadNextPage}
-      onRefresh={refreshFeed}
+      onRefresh={() => feed.refetch({ refetchCachedPages: false })}
       placeholder={renderPlaceholder()}
       tags={tags}
     />

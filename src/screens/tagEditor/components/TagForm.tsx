@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ConfirmationDialog } from '../../../components/common/ConfirmationDialog';
+import { TextButton } from '../../../components/common/TextButton';
+import { ScreenScaffold } from '../../../components/layout/ScreenScaffold';
+import { type TagFormValues, tagFormSchema } from '../../../domain/tagForm';
+import type { Theme } from '../../../styles/theme';
+import { useThemedStyles } from '../../../styles/useThemedStyles';
+import { useDraftLifecycle } from '../hooks/useDraftLifecycle';
+import { useFieldScrolling, VALIDATED_FIELD_NAMES } from '../hooks/useFieldScrolling';
+import { usePhotoImport } from '../hooks/usePhotoImport';
+import { useTagSaving } from '../hooks/useTagSaving';
+import type { TagDraft } from '../tagDraft';
+import { AddressField } from './AddressField';
+import { CategoryField } from './CategoryField';
+import { DeleteTagButton } from './DeleteTagButton';
+import { LabelsField } from './LabelsField';
+import { NoteField } from './NoteField';
+import { PhotoStrip } from './PhotoStrip';
+import { PositionField } from './PositionField';
+import { RatingField } from './RatingField';
+import { SaveFailureBanner } from './SaveFailureBanner';
+import { SharingFields } from './SharingFields';
+import { TitleField } from './TitleField';
+import { VisitStatusField } from './VisitStatusField';
+
+interface TagFormProps {
+  draft: TagDraft;
+}
+
+export function TagForm({ draft }: TagFormProps) {
+  const styles = useThemedStyles(buildStyles);
+  const form = useForm({ defaultValues: draft.values, resolver: zodResolver(tagFormSchema) });
+  const { closeEditor, isDiscardDialogVisible, confirmDiscard, cancelDiscard } = useDraftLifecycle(
+    form,
+    draft,
+  );
+  const { saveFailure, saveTag } = useTagSaving(draft, closeEditor);
+  const { scrollViewRef, lastFocusedField, buildWrapperProps, scrollToField } = useFieldScrolling();
+  const photoImport = usePhotoImport(photo =>
+    form.setValue('photos', [...form.getValues('photos'), photo]),
+  );
+
+  function scrollToFirstError(errors: FieldErrors<TagFormValues>) {
+    scrollToField(VALIDATED_FIELD_NAMES.find(fieldName => errors[fieldName]) ?? 'title');
+  }
+
+  return (
+    <ScreenScaffold
+      banner={saveFailure && <SaveFailureBanner failure={saveFailure} />}
+      headerRight={
+        <TextButton
+          isBusy={photoImport.pendingCount > 0}
+          isCompact
+          label="Save"
+          onPress={() => void form.handleSubmit(saveTag, scrollToFirstError)()}
+        />
+      }
+      title={draft.tagId === null ? 'New tag' : 'Edit tag'}
+      variant="modal"
+    >
+      <FormProvider {...form}>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          ref={scrollViewRef}
+        >
+          <PhotoStrip photoImport={photoImport} tagId={draft.tagId} />
+          <View {...buildWrapperProps('title')}>
+            <TitleField />
+          </View>
+          <View {...buildWrapperProps('address')}>
+            <AddressField isActive={lastFocusedField === 'address'} />
+          </View>
+          <View {...buildWrapperProps('position')}>
+            <PositionField />
+          </View>
+          <VisitStatusField />
+          <RatingField />
+          <CategoryField />
+          <View {...buildWrapperProps('labels')}>
+            <LabelsField />
+          </View>
+          <View {...buildWrapperProps('note')}>
+            <NoteField />
+          </View>
+          <SharingFields />
+          {draft.tagId !== null && <DeleteTagButton onLeave={closeEditor} tagId={draft.tagId} />}
+        </ScrollView>
+      </FormProvider>
+      <ConfirmationDialog
+        cancelLabel="Keep editing"
+        confirmLabel="Discard"
+        isVisible={isDiscardDialogVisible}
+        message="What you've entered won't be saved."
+        onCancel={cancelDiscard}
+        onConfirm={confirmDiscard}
+        title="Discard changes?"
+      />
+    </ScreenScaffold>
+  );
+}
+
+const buildStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    content: { gap: spacing.space12, padding: spacing.space16, paddingTop: spacing.space8 },
+  });
