@@ -1,5 +1,82 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncStatusBanner } from '../../components/layout/SyncStatusBanner';
+import { PositionFailureNotice } from '../../components/location/PositionFailureNotice';
+import type { Theme } from '../../styles/theme';
+import { useThemedStyles } from '../../styles/useThemedStyles';
+import { FilterChips } from './components/FilterChips';
+import { MapCanvas } from './components/MapCanvas';
+import { MapControls } from './components/MapControls';
+import { ResultsList } from './components/ResultsList';
+import { SearchBar } from './components/SearchBar';
+import { useMapController } from './hooks/useMapController';
+import type { TagFocus } from './hooks/useTagFocus';
+import { getShadedArea, isBlockedByOffline } from './mapResults';
 
-export function MapScreen() {
-  return <View />;
+interface MapScreenProps {
+  route: { params?: { focus: TagFocus } };
 }
+
+export function MapScreen({ route }: MapScreenProps) {
+  const styles = useThemedStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  const controller = useMapController(route.params?.focus);
+  const [isEditingQuery, setIsEditingQuery] = useState(false);
+  const [cardHeight, setCardHeight] = useState(0);
+  const { results, isListVisible } = controller;
+  const isMapCovered = isListVisible || isEditingQuery;
+
+  return (
+    <View style={styles.screen}>
+      {/* The map stays mounted under the list and the suggestions, so that it keeps its camera. */}
+      <View style={StyleSheet.absoluteFill} aria-hidden={isMapCovered}>
+        <MapCanvas
+          camera={controller.camera}
+          initialBbox={controller.initialBbox}
+          viewport={controller.viewport}
+          markers={controller.markers}
+          index={controller.index}
+          tags={results.tags}
+          selectedTagId={controller.selectedTagId}
+          shadedArea={getShadedArea(results)}
+          cardHeight={cardHeight}
+          onViewportChange={controller.handleViewportChange}
+          onPress={controller.toggleCarousel}
+          onLongPress={controller.createTagAt}
+          onTagPress={controller.openTag}
+        />
+      </View>
+      <View style={[styles.foreground, isMapCovered && styles.cover, { paddingTop: insets.top }]}>
+        <SearchBar
+          controller={controller}
+          isEditing={isEditingQuery}
+          onEditingChange={setIsEditingQuery}
+        />
+        {!isEditingQuery && (
+          <>
+            <FilterChips
+              filters={controller.filters}
+              isElevated={!isListVisible}
+              onChange={controller.setFilters}
+            />
+            {!isBlockedByOffline(results) && <SyncStatusBanner />}
+            {isListVisible ? (
+              <ResultsList controller={controller} />
+            ) : (
+              <MapControls controller={controller} onCardHeightChange={setCardHeight} />
+            )}
+          </>
+        )}
+      </View>
+      <PositionFailureNotice request={controller.positionRequest} />
+    </View>
+  );
+}
+
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    screen: { backgroundColor: colors.bgScreen, flex: 1, overflow: 'hidden' },
+    foreground: { flex: 1, pointerEvents: 'box-none' },
+    cover: { backgroundColor: colors.bgScreen, pointerEvents: 'auto' },
+  });

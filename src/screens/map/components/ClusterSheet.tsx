@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ModalBottomSheet } from '../../../components/common/ModalBottomSheet';
+import { TextButton } from '../../../components/common/TextButton';
+import { TagResult } from '../../../components/tags/TagResult';
+import { formatQuantity } from '../../../domain/formatting';
+import type { DisplayTagSummary } from '../../../domain/tag';
+import { spacing } from '../../../styles/tokens';
+
+// A sheet does not virtualize its rows, and an import can put hundreds of tags at one position.
+const PAGE_SIZE = 20;
+
+interface ClusterSheetProps {
+  tags: DisplayTagSummary[];
+  onTagPress: (tag: DisplayTagSummary) => void;
+  onClose: () => void;
+}
+
+export function ClusterSheet({ tags, onTagPress, onClose }: ClusterSheetProps) {
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+
+  function openTag(tag: DisplayTagSummary) {
+    onClose();
+    onTagPress(tag);
+  }
+
+  return (
+    <ModalBottomSheet
+      isVisible
+      title={`${formatQuantity(tags.length, 'tag')} here`}
+      onClose={onClose}
+    >
+      <View style={styles.rows}>
+        {tags.slice(0, rowCount).map(tag => (
+          <TagResult key={tag.id} tag={tag} onPress={openTag} />
+        ))}
+      </View>
+      {rowCount < tags.length && (
+        <TextButton
+          label="Show more"
+          variant="secondary"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </ModalBottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -spacing.space16 } });

@@ -1,0 +1,94 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DevicePositionMarker } from '../../../components/map/DevicePositionMarker';
+import { ThemedMapView } from '../../../components/map/ThemedMapView';
+import type { MapCameraControls } from '../../../components/map/useMapCamera';
+import { buildExpansionBbox } from '../../../domain/camera';
+import { type ClusterIndex, listMarkerPoints, type Marker } from '../../../domain/clustering';
+import type { Bbox, Coordinates, Viewport } from '../../../domain/geometry';
+import type { SearchArea } from '../../../domain/searchArea';
+import type { DisplayTagSummary } from '../../../domain/tag';
+import { ClusterSheet } from './ClusterSheet';
+import { MarkerLayer } from './MarkerLayer';
+import { ShadedArea } from './ShadedArea';
+
+// The padding ignores controls that come and go, so that they do not change the viewport.
+const TOP_CONTROLS_HEIGHT = 150;
+const MODE_CONTROLS_HEIGHT = 64;
+const MIN_CARD_HEIGHT = 116;
+
+interface MapCanvasProps {
+  camera: MapCameraControls;
+  initialBbox: Bbox;
+  viewport: Viewport;
+  markers: Marker<DisplayTagSummary>[];
+  index: ClusterIndex<DisplayTagSummary>;
+  tags: readonly DisplayTagSummary[];
+  selectedTagId: string | null;
+  shadedArea: SearchArea | null;
+  cardHeight: number;
+  onViewportChange: (viewport: Viewport) => void;
+  onPress: () => void;
+  onLongPress: (position: Coordinates) => void;
+  onTagPress: (tag: DisplayTagSummary) => void;
+}
+
+export const MapCanvas = memo(function MapCanvasContent({
+  camera,
+  viewport,
+  markers,
+  index,
+  tags,
+  selectedTagId,
+  shadedArea,
+  cardHeight,
+  onTagPress,
+  ...mapViewProps
+}: MapCanvasProps) {
+  const insets = useSafeAreaInsets();
+  const [coLocatedTags, setCoLocatedTags] = useState<DisplayTagSummary[] | null>(null);
+  const top = insets.top + TOP_CONTROLS_HEIGHT;
+  const bottom = MODE_CONTROLS_HEIGHT + Math.max(MIN_CARD_HEIGHT, Math.round(cardHeight));
+  const padding = useMemo(() => ({ top, right: 8, bottom, left: 8 }), [top, bottom]);
+
+  function expandCluster(cluster: Marker<DisplayTagSummary>) {
+    const clusterTags = listMarkerPoints(index, cluster);
+    const expansionBbox = buildExpansionBbox(clusterTags, viewport);
+    if (expansionBbox) {
+      camera.fitBbox(expansionBbox);
+    } else {
+      setCoLocatedTags(clusterTags);
+    }
+  }
+
+  return (
+    <>
+      <ThemedMapView
+        {...mapViewProps}
+        ref={camera.cameraRef}
+        padding={padding}
+        style={StyleSheet.absoluteFill}
+        accessibilityLabel="Map"
+      >
+        {shadedArea && <ShadedArea area={shadedArea} />}
+        <DevicePositionMarker />
+        <MarkerLayer
+          markers={markers}
+          center={viewport.center}
+          tags={tags}
+          selectedTagId={selectedTagId}
+          onTagPress={onTagPress}
+          onClusterPress={expandCluster}
+        />
+      </ThemedMapView>
+      {coLocatedTags && (
+        <ClusterSheet
+          tags={coLocatedTags}
+          onTagPress={onTagPress}
+          onClose={() => setCoLocatedTags(null)}
+        />
+      )}
+    </>
+  );
+});

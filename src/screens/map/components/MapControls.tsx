@@ -1,0 +1,71 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { MapPill } from '../../../components/map/MapPill';
+import { TagCarousel } from '../../../components/map/TagCarousel';
+import { TagPreviewCardSkeleton } from '../../../components/tags/TagPreviewCardSkeleton';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { durations, spacing } from '../../../styles/tokens';
+import type { MapController } from '../hooks/useMapController';
+import { useResultsNotice } from '../hooks/useResultsNotice';
+import { getResultAppearance } from '../mapResults';
+import { buildResultsHeading } from '../resultsHeading';
+import { LongPressHint } from './LongPressHint';
+import { ModeControls } from './ModeControls';
+import { NoticeCard } from './NoticeCard';
+import { StatusPill } from './StatusPill';
+
+interface MapControlsProps {
+  controller: MapController;
+  onCardHeightChange: (height: number) => void;
+}
+
+/** Everything that floats over the map below the filter chips. */
+export function MapControls({ controller, onCardHeightChange }: MapControlsProps) {
+  const { results, selectedTagId, isCarouselHidden, selectTag, openTag } = controller;
+  const { width: windowWidth } = useWindowDimensions();
+  const { notice, isFirstTagPrompt } = useResultsNotice(controller);
+  useAnnouncement(notice?.title);
+  const hasTags = results.tags.length > 0;
+  const hasSkeleton = !hasTags && results.status === 'loading' && results.mode !== 'browse';
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.openArea}>
+        {isFirstTagPrompt && <LongPressHint />}
+        <StatusPill controller={controller} canReportEmptyArea={!isFirstTagPrompt} />
+      </View>
+      {results.mode !== 'search' && <ModeControls controller={controller} />}
+      {results.mode === 'search' && hasTags && <MapPill {...buildResultsHeading(results)} />}
+      <View onLayout={({ nativeEvent }) => onCardHeightChange(nativeEvent.layout.height)}>
+        <View style={styles.singleCard}>
+          {notice && <NoticeCard {...notice} />}
+          {hasSkeleton && <TagPreviewCardSkeleton width={windowWidth - 2 * spacing.space16} />}
+        </View>
+        {hasTags && !notice && !isCarouselHidden && (
+          <Animated.View entering={FadeInDown.duration(durations.durationMedium)}>
+            <TagCarousel
+              tags={results.tags}
+              getAppearance={index => getResultAppearance(results, index)}
+              onEndReached={results.loadMore}
+              selectedTagId={selectedTagId}
+              onSelect={({ id, lat, lng }) => selectTag({ tagId: id, position: { lat, lng } })}
+              onTagPress={openTag}
+            />
+          </Animated.View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    gap: spacing.space12,
+    paddingBottom: spacing.space12,
+    paddingTop: spacing.space8,
+    pointerEvents: 'box-none',
+  },
+  openArea: { flex: 1, pointerEvents: 'box-none' },
+  singleCard: { paddingHorizontal: spacing.space16 },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../../components/common/IconTile';
+import { TextButton } from '../../../components/common/TextButton';
+import { ThemedText } from '../../../components/common/ThemedText';
+import { buildPreviewCardStyles } from '../../../components/tags/TagPreviewCard';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { spacing } from '../../../styles/tokens';
+import { useThemedStyles } from '../../../styles/useThemedStyles';
+import type { Notice } from '../resultsNotice';
+
+export function NoticeCard({ icon, hue, title, message, action }: Notice) {
+  const cardStyles = useThemedStyles(buildPreviewCardStyles);
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[cardStyles.card, styles.card]}>
+      {!isLargeText && <IconTile icon={icon} hue={hue} size={64} />}
+      <View style={styles.details}>
+        <ThemedText role="heading" variant="headingMedium" numberOfLines={3}>
+          {title}
+        </ThemedText>
+        {message !== undefined && (
+          <ThemedText variant="captionLarge" color="fgSecondary">
+            {message}
+          </ThemedText>
+        )}
+        {action && <TextButton {...action} variant="link" isCompact style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.space12,
+    padding: spacing.space16,
+  },
+  details: { alignItems: 'flex-start', flex: 1, gap: 2 },
+  action: { marginBottom: -10, marginTop: -6 },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { IconTile } from '../../../components/common/IconTile';
+import { StatusBanner } from '../../../components/common/StatusBanner';
+import type { Coordinates } from '../../../domain/geometry';
+import { getAreaName, type SearchArea } from '../../../domain/searchArea';
+import { usePlaceSuggestions } from '../../../hooks/usePlaceSuggestions';
+import { spacing } from '../../../styles/tokens';
+import { SUGGESTION_TILE_SIZE, SuggestionRow, SuggestionRowsSkeleton } from './SuggestionRow';
+import { SuggestionSection } from './SuggestionSection';
+
+// With more rows, the keyboard would cover all of "Your tags".
+const MAX_PLACE_COUNT = 3;
+
+interface PlaceSuggestionsProps {
+  text: string;
+  bias: Coordinates | null;
+  onPress: (area: SearchArea) => void;
+}
+
+export function PlaceSuggestions({ text, bias, onPress }: PlaceSuggestionsProps) {
+  const { status, places } = usePlaceSuggestions(text, bias);
+
+  if (status === 'offline') {
+    return (
+      <StatusBanner
+        hue="neutral"
+        icon="cloud-off-outline"
+        title="You're offline"
+        message="You can still find your own tags."
+        style={styles.banner}
+      />
+    );
+  }
+  if (status !== 'loading' && places.length === 0) {
+    return null;
+  }
+  return (
+    <SuggestionSection title="Places">
+      {places.length === 0 && <SuggestionRowsSkeleton />}
+      {places.slice(0, MAX_PLACE_COUNT).map(area => (
+        <SuggestionRow
+          key={`${area.label},${area.bbox.join()}`}
+          tile={<IconTile icon="map-marker-radius" hue="neutral" size={SUGGESTION_TILE_SIZE} />}
+          title={getAreaName(area)}
+          subtitle={area.label.split(', ').slice(1).join(', ')}
+          matchedText={text}
+          onPress={() => onPress(area)}
+        />
+      ))}
+    </SuggestionSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.space16, marginTop: spacing.space8 },
+});

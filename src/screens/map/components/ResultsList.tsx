@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Spinner } from '../../../components/common/Spinner';
+import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
+import { TagListItemSkeleton } from '../../../components/tags/TagListItemSkeleton';
+import { TagResult } from '../../../components/tags/TagResult';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { spacing } from '../../../styles/tokens';
+import type { MapController } from '../hooks/useMapController';
+import { useResultsNotice } from '../hooks/useResultsNotice';
+import { getResultAppearance } from '../mapResults';
+import { ModeControls } from './ModeControls';
+import { ResultsListHeader } from './ResultsListHeader';
+
+const MODE_CONTROLS_CLEARANCE = 120;
+
+interface ResultsListProps {
+  controller: MapController;
+}
+
+export function ResultsList({ controller }: ResultsListProps) {
+  const { results, filters, openTag } = controller;
+  const { notice } = useResultsNotice(controller);
+  useAnnouncement(notice?.title);
+  const hasTags = results.tags.length > 0;
+
+  return (
+    <View style={styles.container}>
+      {notice && (
+        <ScrollView contentContainerStyle={styles.placeholder}>
+          <StatePlaceholder {...notice} />
+        </ScrollView>
+      )}
+      {!notice && !hasTags && <TagListItemSkeleton />}
+      {hasTags && (
+        <FlashList
+          // Another result set starts at its first row.
+          key={JSON.stringify([results.mode, filters])}
+          data={results.tags}
+          keyExtractor={tag => tag.id}
+          renderItem={({ item, index }) => (
+            <TagResult {...getResultAppearance(results, index)} tag={item} onPress={openTag} />
+          )}
+          ListHeaderComponent={<ResultsListHeader controller={controller} />}
+          ListFooterComponent={results.loadMore && <Spinner label="Loading more" />}
+          ListFooterComponentStyle={styles.footer}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={results.loadMore}
+          contentContainerStyle={styles.rows}
+        />
+      )}
+      {results.mode !== 'search' && (
+        <View style={styles.modeControls}>
+          <ModeControls controller={controller} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden', paddingTop: spacing.space4 },
+  placeholder: { flexGrow: 1, paddingBottom: MODE_CONTROLS_CLEARANCE },
+  rows: { paddingBottom: MODE_CONTROLS_CLEARANCE },
+  footer: { padding: spacing.space16 },
+  modeControls: {
+    bottom: spacing.space24,
+    left: 0,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: 0,
+  },
+});

@@ -1,0 +1,80 @@
+import { useCallback, useRef, useState } from 'react';
+import type { Coordinates, Viewport } from '../../../domain/geometry';
+import type { SearchArea } from '../../../domain/searchArea';
+import { parseSearchQuery, type SearchQuery } from '../../../domain/searchQuery';
+import { type PositionRequest, usePositionRequest } from '../../../hooks/usePositionRequest';
+
+export interface SearchMode {
+  type: 'search';
+  query: SearchQuery;
+  /** The viewport when the query was submitted. */
+  viewport: Viewport;
+  /** The suggestion that the user chose for the place part. */
+  chosenArea?: SearchArea;
+  devicePosition?: Coordinates;
+}
+
+export type MapMode =
+  | { type: 'browse' }
+  | { type: 'near'; devicePosition: Coordinates }
+  | { type: 'popular' }
+  | SearchMode;
+
+export interface MapModeControls {
+  mode: MapMode;
+  positionRequest: PositionRequest;
+  resetMode: () => void;
+  toggleNear: () => void;
+  togglePopular: () => void;
+  submitSearch: (text: string, chosenArea?: SearchArea) => void;
+}
+
+const BROWSE_MODE: MapMode = { type: 'browse' };
+
+export function useMapMode(viewport: Viewport): MapModeControls {
+  const [mode, setMode] = useState<MapMode>(BROWSE_MODE);
+  const pendingSearchRef = useRef<SearchMode | null>(null);
+  const positionRequest = usePositionRequest(devicePosition =>
+    setMode({ ...(pendingSearchRef.current ?? { type: 'near' }), devicePosition }),
+  );
+  const { requestPosition, cancelRequest } = positionRequest;
+
+  const enterMode = useCallback(
+    (nextMode: MapMode) => {
+      cancelRequest();
+      setMode(nextMode);
+    },
+    [cancelRequest],
+  );
+  const resetMode = useCallback(() => enterMode(BROWSE_MODE), [enterMode]);
+
+  function toggleNear() {
+    if (mode.type === 'near') {
+      resetMode();
+    } else {
+      pendingSearchRef.current = null;
+      requestPosition();
+    }
+  }
+
+  function togglePopular() {
+    enterMode(mode.type === 'popular' ? BROWSE_MODE : { type: 'popular' });
+  }
+
+  function submitSearch(text: string, chosenArea?: SearchArea) {
+    const search: SearchMode = {
+      type: 'search',
+      query: parseSearchQuery(text),
+      viewport,
+      chosenArea,
+    };
+    if (search.query.scope === 'device') {
+      pendingSearchRef.current = search;
+      requestPosition();
+    } else {
+      enterMode(search);
+    }
+  }
+
+  return { mode, positionRequest, resetMode, toggleNear, togglePopular, submitSearch };
+}

@@ -1,0 +1,29 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+import { useListPopularTagsQuery } from '../../../api/mapApi';
+import { type Bbox, isInsideBbox } from '../../../domain/geometry';
+import { filterTags, type TagFilters, type Viewer } from '../../../domain/tagFilters';
+import { selectIsOnline } from '../../../store/deviceSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { getResultsStatus, NO_TAGS, type PopularResults } from '../mapResults';
+
+export function usePopularResults(
+  bbox: Bbox | null,
+  filters: TagFilters,
+  viewer: Viewer,
+): PopularResults {
+  const isOnline = useAppSelector(selectIsOnline);
+  const query = useListPopularTagsQuery(bbox ? { bbox, filters } : skipToken);
+  const { data = NO_TAGS } = query;
+  const status = getResultsStatus(query, isOnline);
+
+  const tags = useMemo(() => {
+    if (status === 'loading' && bbox) {
+      // The pins of the previous ranking stay while the next one loads.
+      return filterTags(data, filters, viewer).filter(tag => isInsideBbox(tag, bbox));
+    }
+    return status === 'ready' ? data : NO_TAGS;
+  }, [status, bbox, data, filters, viewer]);
+
+  return { mode: 'popular', status, tags, retry: () => void query.refetch() };
+}
