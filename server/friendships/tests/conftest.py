@@ -1,7 +1,6 @@
 from collections import defaultdict
 
 import pytest
-from rest_framework.test import APIClient
 
 from accounts.tests.factories import UserFactory
 
@@ -12,11 +11,9 @@ def other_user(db):
 
 
 @pytest.fixture
-def other_client(other_user):
+def other_client(create_client, other_user):
     """A client that is authenticated as the `other_user` fixture."""
-    client = APIClient()
-    client.force_authenticate(other_user)
-    return client
+    return create_client(other_user)
 
 
 @pytest.fixture
