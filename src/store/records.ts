@@ -13,6 +13,9 @@ const syncFailureSchema = z.object({
 
 const localPhotoSchema = displayPhotoSchema.pick({ id: true, width: true, height: true });
 
+/** The server applies each `saveId` once, so a delayed duplicate cannot undo a later change. */
+const saveChangeSchema = z.object({ tagId: z.string(), saveId: z.string() });
+
 function buildRecordShape<Shape extends z.ZodRawShape>(baseSchema: z.ZodObject<Shape>) {
   return {
     /** The server's last known copy or, until `isOnServer`, the values at creation. */
@@ -36,9 +39,8 @@ export const tagRecordSchema = z.object({
 export const listRecordSchema = z.object({
   kind: z.literal('list'),
   ...buildRecordShape(zTagList),
-  addedSaves: z.array(z.object({ tagId: z.string(), saveId: z.string() })),
-  /** `saveId` is set when the removal cancels an unacknowledged save, which can still arrive. */
-  removedSaves: z.array(z.object({ tagId: z.string(), saveId: z.string().optional() })),
+  addedSaves: z.array(saveChangeSchema),
+  removedSaves: z.array(saveChangeSchema),
 });
 
 export const profileRecordSchema = z.object({
@@ -67,6 +69,7 @@ export const savedTagSchema = z.union([
 
 export type SyncFailure = z.infer<typeof syncFailureSchema>;
 export type LocalPhoto = z.infer<typeof localPhotoSchema>;
+export type SaveChange = z.infer<typeof saveChangeSchema>;
 export type SavedTag = z.infer<typeof savedTagSchema>;
 export type TagRecord = z.infer<typeof tagRecordSchema>;
 export type ListRecord = z.infer<typeof listRecordSchema>;
@@ -124,7 +127,7 @@ export function getListTagIds(record: ListRecord): string[] {
   return [...new Set([...unsentOrder.filter(tagId => tagIds.has(tagId)), ...tagIds])];
 }
 
-/** Returns the records that the user has not deleted. UTC timestamps sort as strings. */
+/** Omits the deleted records. UTC timestamps sort as strings, to the second. */
 export function listNewestFirst<RecordT extends TagRecord | ListRecord>(
   records: Record<string, RecordT>,
 ): RecordT[] {

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { buildAuthorizationHeaders } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import { type CurrentUser, logOut } from '../api/generated';
 import { zCurrentUser } from '../api/generated/zod.gen';
@@ -113,11 +112,7 @@ export function signOut(): AppThunk<Promise<void>> {
     await dispatch(endSessionAndEraseData(null));
     if (token !== null) {
       // If this request fails, the session expires on the server, and no device holds its token.
-      void logOut({
-        client: apiClient,
-        headers: buildAuthorizationHeaders(token),
-        throwOnError: false,
-      });
+      void logOut({ client: apiClient, auth: token, throwOnError: false });
     }
   };
 }

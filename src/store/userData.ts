@@ -16,6 +16,8 @@ export type EditorDraft = z.infer<typeof editorDraftSchema>;
 interface SingleValues {
   profile: ProfileRecord | null;
   pullCursor: string | null;
+  /** The server's time minus the device's, as of the last pull. */
+  clockOffsetMs: number;
   editorDraft: EditorDraft | null;
   lastViewedBbox: Bbox | null;
   recentQueries: string[];
@@ -43,6 +45,7 @@ const EMPTY_USER_DATA: UserData = {
   savedTags: {},
   profile: null,
   pullCursor: null,
+  clockOffsetMs: 0,
   editorDraft: null,
   lastViewedBbox: null,
   recentQueries: [],

@@ -32,7 +32,8 @@ export function removeSave(record: ListRecord, tagId: string): ListRecord {
   return {
     ...record,
     addedSaves: record.addedSaves.filter(save => save !== unsentSave),
-    removedSaves: [...record.removedSaves, unsentSave ?? { tagId }],
+    // An unacknowledged save can still arrive. Reusing its id makes the server refuse it.
+    removedSaves: [...record.removedSaves, unsentSave ?? { tagId, saveId: generateUuid() }],
     failure: null,
   };
 }

@@ -26,12 +26,12 @@ export function setListFields(
   listId: string,
   fields: Partial<ListFields>,
 ): AppThunk<Promise<void>> {
-  return updateListRecord(listId, record => editFields(record, fields));
+  return updateListRecord(listId, (record, userData) => editFields(userData, record, fields));
 }
 
 /** Sets the order only: it neither adds nor removes a tag. */
 export function reorderList(listId: string, tagIds: string[]): AppThunk<Promise<void>> {
-  return updateListRecord(listId, record => appendEdit(record, { tagIds }));
+  return updateListRecord(listId, (record, userData) => appendEdit(userData, record, { tagIds }));
 }
 
 export function removeList(listId: string): AppThunk<Promise<void>> {
@@ -68,10 +68,10 @@ export function setListsOfTag(tag: DisplayTagSummary, listIds: string[]): AppThu
 
 function updateListRecord(
   listId: string,
-  update: (record: ListRecord) => ListRecord,
+  update: (record: ListRecord, userData: UserData) => ListRecord,
 ): AppThunk<Promise<void>> {
-  return queueChanges(({ lists }) => ({
-    lists: { [listId]: update(requireRecord(lists, listId)) },
+  return queueChanges(userData => ({
+    lists: { [listId]: update(requireRecord(userData.lists, listId), userData) },
   }));
 }
 

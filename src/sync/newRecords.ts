@@ -3,6 +3,7 @@ import type { TagFields } from '../domain/tag';
 import { requireProfile, toUserSummary } from '../store/profileSelectors';
 import { buildListRecord, buildTagRecord, type ListRecord, type TagRecord } from '../store/records';
 import type { UserData } from '../store/userData';
+import { estimateServerTimeMs } from './serverClock';
 
 export function buildNewTagRecord(userData: UserData, id: string, fields: TagFields): TagRecord {
   const derivedFields = { city: null, country: null, photos: [], saveCount: 0 };
@@ -18,6 +19,6 @@ export function buildNewListRecord(userData: UserData, id: string, fields: ListF
 
 function buildMetadata(userData: UserData, id: string) {
   const owner = toUserSummary(requireProfile(userData).base);
-  const createdAt = new Date(Date.now()).toISOString();
+  const createdAt = new Date(estimateServerTimeMs(userData)).toISOString();
   return { id, ownerId: owner.id, owner, createdAt, updatedAt: createdAt };
 }

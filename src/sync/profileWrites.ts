@@ -12,5 +12,7 @@ export function setDefaultVisibility(defaultVisibility: Visibility): AppThunk<Pr
 }
 
 function editProfile(values: Partial<CurrentUser>): AppThunk<Promise<void>> {
-  return queueChanges(userData => ({ profile: editFields(requireProfile(userData), values) }));
+  return queueChanges(userData => ({
+    profile: editFields(userData, requireProfile(userData), values),
+  }));
 }

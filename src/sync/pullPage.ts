@@ -2,6 +2,7 @@ import { type ChangePage, pullChanges } from '../api/generated';
 import { requireProfile } from '../store/profileSelectors';
 import type { ListRecord, TagRecord } from '../store/records';
 import type { CollectionChanges, UserData, UserDataChanges } from '../store/userData';
+import { measureClockOffset } from './serverClock';
 import { hasChanged, mergeServerList, mergeServerTag } from './serverRecords';
 import type { SyncContext } from './syncContext';
 
@@ -12,8 +13,10 @@ export async function pullPage({
   getState,
 }: SyncContext): Promise<{ hasMore: boolean }> {
   const cursor = getState().userData.pullCursor ?? undefined;
-  const { data: page } = await pullChanges({ client, query: { cursor } });
-  await commit(userData => buildPageChanges(userData, page));
+  const sentAtMs = Date.now();
+  const { data: page, headers } = await pullChanges({ client, query: { cursor } });
+  const clockChanges = measureClockOffset(getState().userData, sentAtMs, String(headers.date));
+  await commit(userData => ({ ...buildPageChanges(userData, page), ...clockChanges }));
   return { hasMore: page.hasMore };
 }
 

@@ -4,6 +4,7 @@ import { applyEdits, type OwnRecord } from '../store/records';
 import type { AppThunk } from '../store/storeTypes';
 import { changeQueued } from '../store/syncStatusSlice';
 import type { UserData, UserDataChanges } from '../store/userData';
+import { estimateServerTimeMs } from './serverClock';
 
 /** Fields that change together, so that a merge never combines two devices' halves. */
 const PAIRED_FIELDS: Record<string, string> = {
@@ -55,15 +56,19 @@ export function pickChangedFields<Values extends Record<string, unknown>>(
 
 /** Records an edit of those of `values` that differ from what the user sees. */
 export function editFields<RecordT extends OwnRecord>(
+  userData: UserData,
   record: RecordT,
   values: Partial<RecordT['base']>,
 ): RecordT {
   const changedValues = pickChangedFields<RecordT['base']>(applyEdits(record), values);
-  return Object.keys(changedValues).length > 0 ? appendEdit(record, changedValues) : record;
+  return Object.keys(changedValues).length > 0
+    ? appendEdit(userData, record, changedValues)
+    : record;
 }
 
 /** Adds an edit that replaces any unsent value of the same fields, and makes `record` pending. */
 export function appendEdit<RecordT extends OwnRecord>(
+  userData: UserData,
   record: RecordT,
   values: Partial<RecordT['base']>,
 ): RecordT {
@@ -73,18 +78,18 @@ export function appendEdit<RecordT extends OwnRecord>(
       ? { ...edit, values: Object.fromEntries(remainingEntries) }
       : [];
   });
-  const edit = { editedAtMs: getNextEditTimeMs(record), values };
+  const edit = { editedAtMs: getNextEditTimeMs(record, estimateServerTimeMs(userData)), values };
   return { ...record, edits: [...earlierEdits, edit], failure: null };
 }
 
 /**
- * The device's clock can be behind the record's last edit time, and the server ignores an edit that
- * is older than the stored one.
+ * `nowMs` can be behind the record's last edit time, and the server ignores an edit that is older
+ * than the stored one.
  */
-function getNextEditTimeMs({ base, edits }: OwnRecord): number {
+function getNextEditTimeMs({ base, edits }: OwnRecord, nowMs: number): number {
   const baseTimeMs = 'updatedAt' in base ? Date.parse(base.updatedAt) : 0;
   const lastEditTimeMs = edits.at(-1)?.editedAtMs ?? 0;
-  return Math.max(Date.now(), baseTimeMs + 1, lastEditTimeMs + 1);
+  return Math.max(nowMs, baseTimeMs + 1, lastEditTimeMs + 1);
 }
 
 /** Removes the edit that was sent. A field that was edited again since then is in a later edit. */

@@ -31,7 +31,7 @@ export function createSyncContext(): AppThunk<SyncContext> {
       client: apiClient,
       fileStorage,
       // A thunk's dispatch type omits the overload that the listener middleware adds.
-      dispatch: dispatch as AppDispatch,
+      dispatch: dispatch,
       getState() {
         checkSession();
         return getState();

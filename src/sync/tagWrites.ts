@@ -43,7 +43,7 @@ export function editTag(
     await dispatch(
       queueChanges(userData => {
         const changedFields = pickChangedFields(initialInput.fields, input.fields);
-        const record = editFields(requireRecord(userData.tags, tagId), changedFields);
+        const record = editFields(userData, requireRecord(userData.tags, tagId), changedFields);
         return {
           tags: { [tagId]: changePhotos(record, initialInput.photos, input.photos) },
           lists: buildMembershipChanges(userData, tagId, initialInput.listIds, input.listIds),
@@ -58,9 +58,12 @@ export function setTagFields(
   tagIds: string[],
   fields: Partial<TagFields>,
 ): AppThunk<Promise<void>> {
-  return queueChanges(({ tags }) => ({
+  return queueChanges(userData => ({
     tags: Object.fromEntries(
-      tagIds.map(tagId => [tagId, editFields(requireRecord(tags, tagId), fields)]),
+      tagIds.map(tagId => [
+        tagId,
+        editFields(userData, requireRecord(userData.tags, tagId), fields),
+      ]),
     ),
   }));
 }

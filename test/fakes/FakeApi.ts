@@ -14,6 +14,7 @@ export type { FakeRequest };
 /** An in-memory server behind an axios adapter. A route is a method and a path: `GET /tags/:id`. */
 export class FakeApi extends FakeApiRecords {
   isReachable = true;
+  responseHeaders: Record<string, string> = {};
   private readonly requests: FakeRequest[] = [];
   private readonly defaultHandlers = buildRoutes(this);
   private readonly preparedHandlers: Record<string, FakeHandler> = {};
@@ -68,7 +69,7 @@ export class FakeApi extends FakeApiRecords {
     const response = {
       config,
       data: JSON.stringify(body) ?? '',
-      headers: {},
+      headers: this.responseHeaders,
       status,
       statusText: '',
     };

@@ -106,6 +106,10 @@ export class TestDevice {
     return { fields: pickTagFields(tag), photos: tag.photos, listIds };
   }
 
+  getStoredText() {
+    return [...this.services.keyValueStorage.values].flat().join('\n');
+  }
+
   private createStore() {
     const apiClient = createApiClient({ ...this.services.config, adapter: this.api.adapter });
     return createAppStore({ ...this.services, apiClient });

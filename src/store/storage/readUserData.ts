@@ -56,6 +56,7 @@ export async function readUserData(
     savedTags: parseCollection('savedTags', savedTagSchema),
     profile: parseEntry('profile', profileRecordSchema),
     pullCursor: parseEntry('pullCursor', z.string()),
+    clockOffsetMs: parseEntry('clockOffsetMs', z.int()) ?? 0,
     editorDraft: parseEntry('editorDraft', editorDraftSchema),
     lastViewedBbox: parseEntry('lastViewedBbox', bboxSchema),
     recentQueries: parseEntry('recentQueries', z.array(z.string())) ?? [],

@@ -1,10 +1,10 @@
 import { createList, createSave, deleteList, deleteSave, updateList } from '../../api/generated';
-import { applyEdits, type ListRecord } from '../../store/records';
+import { applyEdits, type ListRecord, type SaveChange } from '../../store/records';
 import type { UserData } from '../../store/userData';
 import { acknowledgeEdit } from '../recordEdits';
 import { mergeServerList } from '../serverRecords';
 import { findNarrowingEdit, findNextEdit } from './editOrder';
-import { buildEditBody, PRIORITY, type SyncOperation } from './syncOperation';
+import { buildEditBody, getCreationMetadata, PRIORITY, type SyncOperation } from './syncOperation';
 
 type ListOperation = SyncOperation<ListRecord>;
 
@@ -53,8 +53,8 @@ function buildCreation(record: ListRecord): ListOperation {
   return {
     priority: PRIORITY.listsAndProfile,
     async send(options) {
-      const { id, name, description, visibility, createdAt } = applyEdits(record);
-      const body = { id, name, description, visibility, createdAt, updatedAt: createdAt };
+      const { name, description, visibility } = applyEdits(record);
+      const body = { name, description, visibility, ...getCreationMetadata(record) };
       const { data: list } = await createList({ ...options, body });
       return latestRecord => mergeServerList(latestRecord, list);
     },
@@ -75,10 +75,7 @@ function buildUpdate(listId: string, edit: ListRecord['edits'][number]): ListOpe
   };
 }
 
-function buildSaveDeletion(
-  listId: string,
-  { tagId, saveId }: ListRecord['removedSaves'][number],
-): ListOperation {
+function buildSaveDeletion(listId: string, { tagId, saveId }: SaveChange): ListOperation {
   return {
     priority: PRIORITY.revocation,
     async send(options) {
@@ -86,16 +83,13 @@ function buildSaveDeletion(
       return record => ({
         ...record,
         base: { ...record.base, tagIds: record.base.tagIds.filter(id => id !== tagId) },
-        removedSaves: record.removedSaves.slice(1),
+        removedSaves: record.removedSaves.filter(save => save.saveId !== saveId),
       });
     },
   };
 }
 
-function buildSaveCreation(
-  listId: string,
-  { tagId, saveId }: ListRecord['addedSaves'][number],
-): ListOperation {
+function buildSaveCreation(listId: string, { tagId, saveId }: SaveChange): ListOperation {
   function dequeueSave(record: ListRecord): ListRecord {
     return { ...record, addedSaves: record.addedSaves.filter(save => save.saveId !== saveId) };
   }

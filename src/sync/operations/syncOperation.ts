@@ -2,6 +2,7 @@ import type { ApiError, ApiErrorKind } from '../../api/apiErrors';
 import type { Client } from '../../api/generated/client';
 import type { SyncFailureReason } from '../../domain/syncFailure';
 import type { FileStorage } from '../../services/files';
+import type { ListRecord, TagRecord } from '../../store/records';
 
 /** Operations with a lower value are sent first. */
 export const PRIORITY = {
@@ -37,4 +38,13 @@ export function buildEditBody<Values>(edit: {
   values: Values;
 }): Values & { updatedAt: string } {
   return { ...edit.values, updatedAt: new Date(edit.editedAtMs).toISOString() };
+}
+
+/** A creation sends the latest values, so its `updatedAt` is the time of the last edit. */
+export function getCreationMetadata({
+  base,
+  edits,
+}: TagRecord | ListRecord): Record<'id' | 'createdAt' | 'updatedAt', string> {
+  const updatedAt = new Date(edits.at(-1)?.editedAtMs ?? base.createdAt).toISOString();
+  return { id: base.id, createdAt: base.createdAt, updatedAt };
 }

@@ -7,7 +7,7 @@ import { applyEdits, type TagRecord } from '../../store/records';
 import { acknowledgeEdit } from '../recordEdits';
 import { mergeServerTag } from '../serverRecords';
 import { findNarrowingEdit, findNextEdit } from './editOrder';
-import { buildEditBody, PRIORITY, type SyncOperation } from './syncOperation';
+import { buildEditBody, getCreationMetadata, PRIORITY, type SyncOperation } from './syncOperation';
 
 type TagOperation = SyncOperation<TagRecord>;
 
@@ -59,8 +59,7 @@ function buildCreation(record: TagRecord): TagOperation {
   return {
     priority: PRIORITY.tagFields,
     async send(options) {
-      const { id, createdAt } = record.base;
-      const body = { ...pickTagFields(applyEdits(record)), id, createdAt, updatedAt: createdAt };
+      const body = { ...pickTagFields(applyEdits(record)), ...getCreationMetadata(record) };
       const { data: tag } = await createTag({ ...options, body });
       return latestRecord => mergeServerTag(latestRecord, tag);
     },
