@@ -13,10 +13,9 @@ import {
   requireRecord,
 } from './recordEdits';
 
-/** Creates a tag and returns its id. Each of `input.photos` comes from `importPhoto`. */
-export function addTag(input: TagInput): AppThunk<Promise<string>> {
+/** Creates a tag with the unused id `tagId`. Each of `input.photos` comes from `importPhoto`. */
+export function addTag(input: TagInput, tagId: string = generateUuid()): AppThunk<Promise<string>> {
   return async dispatch => {
-    const tagId = generateUuid();
     await dispatch(
       queueChanges(userData => ({
         tags: {
