@@ -31,3 +31,17 @@ export function groupFriendships(friendships: readonly Friendship[]): Friendship
     ),
   };
 }
+
+export function findFriendship(
+  friendships: readonly Friendship[],
+  otherUserId: string,
+): Friendship | undefined {
+  return friendships.find(friendship => friendship.otherUser.id === otherUserId);
+}
+
+export function normalizeHandleQuery(query: string): string {
+  return query
+    .replace(/^[\s@]+/, '')
+    .trim()
+    .toLowerCase();
+}

@@ -5,7 +5,9 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { BlockedUsersScreen } from '../screens/blockedUsers/BlockedUsersScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { AddPlacesScreen } from '../screens/listDetail/AddPlacesScreen';
 import { ListDetailScreen } from '../screens/listDetail/ListDetailScreen';
+import { ListMapScreen } from '../screens/listDetail/ListMapScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { PasswordScreen } from '../screens/profile/PasswordScreen';
@@ -38,6 +40,16 @@ export function RootStack() {
           />
           <Stack.Screen component={TagDetailScreen} name="TagDetail" />
           <Stack.Screen component={ListDetailScreen} name="ListDetail" />
+          <Stack.Screen
+            component={ListMapScreen}
+            name="ListMap"
+            options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen
+            component={AddPlacesScreen}
+            name="AddPlaces"
+            options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+          />
           <Stack.Screen component={UserProfileScreen} name="UserProfile" />
           <Stack.Screen component={EditProfileScreen} name="EditProfile" />
           <Stack.Screen component={PasswordScreen} name="Password" />

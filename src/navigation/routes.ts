@@ -22,6 +22,8 @@ export type RootStackParamList = {
   TagEditor: { tagId: string } | NewTagParams;
   TagDetail: { tagId: string };
   ListDetail: { listId: string };
+  ListMap: { listId: string };
+  AddPlaces: { listId: string };
   UserProfile: { user: UserSummary };
   EditProfile: undefined;
   Password: { prompt: PasswordPrompt } | undefined;

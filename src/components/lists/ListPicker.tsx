@@ -10,19 +10,28 @@ import { spacing } from '../../styles/tokens';
 import { addList } from '../../sync/listWrites';
 import { FormTextField } from '../common/FormTextField';
 import { IconTile } from '../common/IconTile';
+import { ModalBottomSheet } from '../common/ModalBottomSheet';
 import { ScalePressable } from '../common/ScalePressable';
 import { TextButton } from '../common/TextButton';
 import { ThemedText } from '../common/ThemedText';
 import { ListPickerRow, PICKER_COVER_SIZE } from './ListPickerRow';
 import { useListWrite } from './useListWrite';
 
-interface ListPickerProps {
-  initialListIds: string[];
+export interface ListPickerProps {
+  /** The selection when the sheet opens. */
+  selectedListIds: string[];
   tagVisibility: Visibility;
+  /** Called by "Done", before `onClose`. */
   onConfirm: (listIds: string[]) => void;
+  onClose: () => void;
 }
 
-export function ListPicker({ initialListIds, tagVisibility, onConfirm }: ListPickerProps) {
+export function ListPicker({
+  selectedListIds: initialListIds,
+  tagVisibility,
+  onConfirm,
+  onClose,
+}: ListPickerProps) {
   const lists = useAppSelector(selectOwnLists);
   const runListWrite = useListWrite();
   const [selectedIds, setSelectedIds] = useState(initialListIds);
@@ -50,16 +59,28 @@ export function ListPicker({ initialListIds, tagVisibility, onConfirm }: ListPic
     });
   }
 
+  function closeWithSelection(listIds: string[]) {
+    onConfirm(listIds);
+    onClose();
+  }
+
   function confirmSelection() {
     if (getValues('name').trim() === '') {
-      onConfirm(selectedIds);
+      closeWithSelection(selectedIds);
     } else {
-      submitNewList(listId => onConfirm([...selectedIds, listId]));
+      submitNewList(listId => closeWithSelection([...selectedIds, listId]));
     }
   }
 
   return (
-    <>
+    <ModalBottomSheet
+      footer={
+        <TextButton isBusy={formState.isSubmitting} label="Done" onPress={confirmSelection} />
+      }
+      isVisible
+      onClose={onClose}
+      title="Save to list"
+    >
       <View>
         {isNameFieldOpen ? (
           <View style={styles.nameField}>
@@ -105,8 +126,7 @@ export function ListPicker({ initialListIds, tagVisibility, onConfirm }: ListPic
           />
         ))}
       </View>
-      <TextButton isBusy={formState.isSubmitting} label="Done" onPress={confirmSelection} />
-    </>
+    </ModalBottomSheet>
   );
 }
 

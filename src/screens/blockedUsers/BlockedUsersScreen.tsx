@@ -1,5 +1,89 @@
-import { View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import { getFailureMessage } from '../../api/failureMessages';
+import type { UserSummary } from '../../api/generated';
+import { useListBlockedUsersQuery, useUnblockUserMutation } from '../../api/moderationApi';
+import { QueryErrorPlaceholder } from '../../components/common/QueryErrorPlaceholder';
+import { StatePlaceholder } from '../../components/common/StatePlaceholder';
+import { TextButton } from '../../components/common/TextButton';
+import { ThemedText } from '../../components/common/ThemedText';
+import { useToast } from '../../components/common/ToastProvider';
+import { ScreenScaffold } from '../../components/layout/ScreenScaffold';
+import { OfflineActionsBanner } from '../../components/users/OfflineActionsBanner';
+import { UserRow } from '../../components/users/UserRow';
+import { UserRowSkeleton } from '../../components/users/UserRowSkeleton';
+import { selectIsOnline } from '../../store/deviceSlice';
+import { useAppSelector } from '../../store/hooks';
+import { spacing } from '../../styles/tokens';
+
+const BLOCK_EXPLANATION =
+  "You and the people you block can't see each other's tags, lists or handles.";
 
 export function BlockedUsersScreen() {
-  return <View />;
+  const blockedUsersQuery = useListBlockedUsersQuery();
+  const [unblockUser] = useUnblockUserMutation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const showToast = useToast();
+
+  async function removeBlock({ id, handle }: UserSummary) {
+    const { error } = await unblockUser(id);
+    showToast(
+      error ? getFailureMessage(error, `Couldn't unblock @${handle}`) : `Unblocked @${handle}`,
+    );
+  }
+
+  function renderContent() {
+    const { data: users, isError } = blockedUsersQuery;
+    if (!users) {
+      return isError ? <QueryErrorPlaceholder query={blockedUsersQuery} /> : <UserRowSkeleton />;
+    }
+    if (users.length === 0) {
+      return (
+        <StatePlaceholder
+          hue="neutral"
+          icon="account-cancel-outline"
+          message={BLOCK_EXPLANATION}
+          title="You haven't blocked anyone"
+        />
+      );
+    }
+    return (
+      <FlatList
+        ListHeaderComponent={
+          <ThemedText color="fgSecondary" style={styles.explanation}>
+            {BLOCK_EXPLANATION}
+          </ThemedText>
+        }
+        contentContainerStyle={styles.list}
+        data={users}
+        renderItem={({ item: user }) => (
+          <UserRow user={user}>
+            <TextButton
+              accessibilityLabel={`Unblock, ${user.displayName}`}
+              isCompact
+              isDisabled={!isOnline}
+              label="Unblock"
+              onPress={() => void removeBlock(user)}
+              variant="secondary"
+            />
+          </UserRow>
+        )}
+      />
+    );
+  }
+
+  return (
+    <ScreenScaffold
+      banner={
+        blockedUsersQuery.data && <OfflineActionsBanner message="Reconnect to unblock someone." />
+      }
+      title="Blocked users"
+    >
+      {renderContent()}
+    </ScreenScaffold>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.space16 },
+  explanation: { paddingVertical: spacing.space12 },
+});

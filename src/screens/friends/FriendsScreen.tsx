@@ -1,5 +1,35 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { QueryField } from '../../components/common/QueryField';
+import { ScreenScaffold } from '../../components/layout/ScreenScaffold';
+import { normalizeHandleQuery } from '../../domain/friendships';
+import { FriendshipSections } from './components/FriendshipSections';
+import { UserSearchResults } from './components/UserSearchResults';
+
+// Longer than any handle, so that a pasted handle with an "@" and spaces is not cut.
+const MAX_QUERY_LENGTH = 40;
 
 export function FriendsScreen() {
-  return <View />;
+  const [query, setQuery] = useState('');
+  const handle = normalizeHandleQuery(query);
+
+  return (
+    <ScreenScaffold
+      subheader={
+        <QueryField
+          autoCapitalize="none"
+          autoCorrect={false}
+          icon="at"
+          label="Search by handle"
+          maxLength={MAX_QUERY_LENGTH}
+          onChangeText={setQuery}
+          placeholder="Search by handle"
+          value={query}
+        />
+      }
+      title="Friends"
+      variant="tab"
+    >
+      {handle === '' ? <FriendshipSections /> : <UserSearchResults handle={handle} />}
+    </ScreenScaffold>
+  );
 }

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { CircleIconButton } from '../../../components/common/CircleIconButton';
+import { ThemedText } from '../../../components/common/ThemedText';
+import { useShareActions } from '../../../components/sharing/useShareActions';
+import { useAppSelector } from '../../../store/hooks';
+import { selectCurrentUser } from '../../../store/profileSelectors';
+import type { Theme } from '../../../styles/theme';
+import { useThemedStyles } from '../../../styles/useThemedStyles';
+
+export function OwnHandleCard() {
+  const navigation = useNavigation();
+  const styles = useThemedStyles(buildStyles);
+  const handle = useAppSelector(selectCurrentUser)?.handle;
+  const { shareHandle } = useShareActions();
+
+  if (handle === undefined) {
+    return null;
+  }
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.text}>
+        <ThemedText color="fgSecondary" variant="captionMedium">
+          Your handle
+        </ThemedText>
+        <ThemedText selectable variant="headingSmall">
+          @{handle}
+        </ThemedText>
+      </View>
+      <CircleIconButton
+        icon="pencil-outline"
+        label="Change your handle"
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <CircleIconButton
+        icon="export-variant"
+        label="Share your handle"
+        onPress={() => void shareHandle(handle)}
+        variant="tinted"
+      />
+    </View>
+  );
+}
+
+const buildStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    card: {
+      alignItems: 'center',
+      backgroundColor: colors.bgElevated,
+      borderColor: colors.strokeSubtle,
+      borderRadius: radii.radius20,
+      borderWidth: 1,
+      flexDirection: 'row',
+      gap: spacing.space8,
+      marginHorizontal: spacing.space16,
+      marginTop: spacing.space8,
+      padding: 10,
+      paddingLeft: spacing.space16,
+    },
+    text: { flex: 1 },
+  });

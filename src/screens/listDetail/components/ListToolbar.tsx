@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CircleIconButton } from '../../../components/common/CircleIconButton';
+import { ThemedText } from '../../../components/common/ThemedText';
+import type { DisplayList } from '../../../domain/list';
+import type { Theme } from '../../../styles/theme';
+import { useThemedStyles } from '../../../styles/useThemedStyles';
+import { FloatingToolbar } from './FloatingToolbar';
+import { ViewerMenu } from './ViewerMenu';
+import { MAP_HEIGHT, PANEL_OVERLAP, TOOLBAR_HEIGHT } from './listLayout';
+
+const FADE_DISTANCE = 24;
+
+interface ListToolbarProps {
+  list: DisplayList;
+  isOwn: boolean;
+  scrollOffset: SharedValue<number>;
+}
+
+/** Floats over the map, and gains a background and the list's name once the map scrolls away. */
+export function ListToolbar({ list, isOwn, scrollOffset }: ListToolbarProps) {
+  const navigation = useNavigation();
+  const styles = useThemedStyles(buildStyles);
+  const height = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
+  const fadeEndOffset = MAP_HEIGHT - PANEL_OVERLAP - height;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [fadeEndOffset - FADE_DISTANCE, fadeEndOffset],
+      [0, 1],
+      'clamp',
+    ),
+  }));
+
+  return (
+    <>
+      <Animated.View style={[styles.background, { height }, fadeStyle]} />
+      <FloatingToolbar
+        center={
+          <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
+            <ThemedText numberOfLines={1} variant="headingMedium">
+              {list.name}
+            </ThemedText>
+          </Animated.View>
+        }
+      >
+        <CircleIconButton
+          icon="arrow-expand"
+          label="Expand map"
+          onPress={() => navigation.navigate('ListMap', { listId: list.id })}
+          variant="elevated"
+        />
+        {!isOwn && <ViewerMenu list={list} variant="elevated" />}
+      </FloatingToolbar>
+    </>
+  );
+}
+
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    background: {
+      backgroundColor: colors.bgScreen,
+      borderBottomColor: colors.strokeSubtle,
+      borderBottomWidth: 1,
+      pointerEvents: 'none',
+      position: 'absolute',
+      width: '100%',
+    },
+    title: { maxWidth: '100%' },
+  });

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback } from 'react';
+import { FlatList, type RefreshControlProps, StyleSheet, View } from 'react-native';
+import { SectionHeading } from '../../../components/common/SectionHeading';
+import { ListCard } from '../../../components/lists/ListCard';
+import { TagResult } from '../../../components/tags/TagResult';
+import type { DisplayList } from '../../../domain/list';
+import type { DisplayTagSummary } from '../../../domain/tag';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { spacing } from '../../../styles/tokens';
+
+interface ContentListProps {
+  header: ReactElement;
+  lists: DisplayList[];
+  tags: DisplayTagSummary[];
+  /** Shown while `tags` is empty. */
+  placeholder: ReactElement;
+  refreshControl?: ReactElement<RefreshControlProps>;
+  onListsEndReached?: () => void;
+  onTagsEndReached?: () => void;
+}
+
+/** The lists and the tags of one user. */
+export function ContentList({
+  header,
+  lists,
+  tags,
+  placeholder,
+  refreshControl,
+  onListsEndReached,
+  onTagsEndReached,
+}: ContentListProps) {
+  const navigation = useNavigation();
+  const cardStyle = useIsLargeText() ? styles.wideCard : styles.card;
+  const openTag = useCallback(
+    (tag: DisplayTagSummary) => navigation.navigate('TagDetail', { tagId: tag.id }),
+    [navigation],
+  );
+
+  return (
+    <FlashList
+      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+      ListHeaderComponent={
+        <>
+          {header}
+          {lists.length > 0 && (
+            <>
+              <SectionHeading style={styles.heading} title="Lists" />
+              <FlatList
+                contentContainerStyle={styles.cards}
+                data={lists}
+                horizontal
+                onEndReached={onListsEndReached}
+                renderItem={({ item }) => <ListCard list={item} style={cardStyle} />}
+                showsHorizontalScrollIndicator={false}
+              />
+            </>
+          )}
+          {tags.length > 0 && <SectionHeading style={styles.heading} title="Places" />}
+        </>
+      }
+      data={tags}
+      keyExtractor={tag => tag.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onTagsEndReached}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      renderItem={({ item }) => <TagResult onPress={openTag} tag={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.space16 },
+  cards: { gap: spacing.space12, paddingHorizontal: spacing.space16, paddingTop: spacing.space8 },
+  card: { width: 156 },
+  wideCard: { width: 260 },
+  placeholder: { paddingTop: spacing.space24 },
+});

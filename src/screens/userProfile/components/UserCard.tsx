@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { UserSummary } from '../../../api/generated';
+import { ThemedText } from '../../../components/common/ThemedText';
+import { UserAvatar } from '../../../components/common/UserAvatar';
+import type { Theme } from '../../../styles/theme';
+import { useThemedStyles } from '../../../styles/useThemedStyles';
+
+interface UserCardProps {
+  user: UserSummary;
+  /** The controls under the handle. */
+  children?: ReactNode;
+}
+
+export function UserCard({ user, children }: UserCardProps) {
+  const styles = useThemedStyles(buildStyles);
+
+  return (
+    <View style={styles.card}>
+      <UserAvatar size={68} user={user} />
+      <View style={styles.text}>
+        <ThemedText role="heading" variant="headingLarge">
+          {user.displayName}
+        </ThemedText>
+        <ThemedText color="fgSecondary" selectable>
+          @{user.handle}
+        </ThemedText>
+        {children ? <View style={styles.controls}>{children}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+const buildStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    card: {
+      alignItems: 'center',
+      backgroundColor: colors.bgElevated,
+      borderColor: colors.strokeSubtle,
+      borderRadius: radii.radius28,
+      borderWidth: 1,
+      flexDirection: 'row',
+      gap: spacing.space16,
+      marginHorizontal: spacing.space16,
+      marginTop: spacing.space8,
+      padding: spacing.space16,
+    },
+    text: { flex: 1 },
+    controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.space8 },
+  });
