@@ -8,7 +8,7 @@ export async function startServers(suiteName: string): Promise<() => Promise<voi
   const root = path.join(PROJECT_DIRECTORY, 'dev/preview');
   process.env.PROXY_TARGET_URL = TEST_SERVER_URL;
 
-  await vite.build({ root, logLevel: 'warn' });
+  await vite.build({ root, logLevel: 'error' });
   const apiServer = await startTestServer(suiteName);
   // The proxy logs an error for every socket that a closing page resets.
   const previewServer = await vite.preview({
