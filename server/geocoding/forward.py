@@ -1,9 +1,12 @@
 """Forward geocoding: from text to places. Exact names rank first, then prefixes, then typos."""
 
-from collections.abc import Iterable, Sequence
+from collections import defaultdict
+from collections.abc import Sequence
+from functools import reduce
+from operator import or_
 from typing import NamedTuple
 
-from django.db.models import Q
+from django.db.models import Prefetch, Q, prefetch_related_objects
 
 from common.geometry import Coordinates, compute_distance_meters
 from geocoding.interpretations import (
@@ -11,23 +14,25 @@ from geocoding.interpretations import (
     find_inexactly_qualified_interpretations,
     find_qualified_interpretations,
 )
-from geocoding.models import PROMINENT_RANK, Place, PlaceName, PlaceType
+from geocoding.models import Place, PlaceName, PlaceType
 from geocoding.name_keys import build_name_key, split_name_words
 from geocoding.spatial_conditions import build_proximity_condition
-from geocoding.typos import build_single_edit_variants, compute_edit_limit, count_edits
+from geocoding.titles import parse_titled_name
+from geocoding.typos import build_typo_condition, compute_edit_limit, count_edits
 
 MAX_RESULT_COUNT = 8
-MAX_CANDIDATE_COUNT = 60
+MAX_CANDIDATE_COUNT = 40
 MAX_WORD_COUNT = 12
 MIN_PREFIX_LENGTH = 2
 # "the lake" is not a place in Lake County whose name starts with "the".
 MIN_QUALIFIED_PREFIX_LENGTH = 4
-# Nearly every word is one edit from some village, so a correction needs this rank, a qualifier
-# or a nearby place. It is the rank of the primary name of a town of 10,000.
-MIN_CORRECTION_RANK = 5
+# The rank of the primary name of a town of 10,000.
+MIN_PLAUSIBLE_RANK = 5
 NEARBY_DISTANCE_METERS = 50_000
 # A place at the bias position outranks a distant one with 1,000 times its population.
 MAX_PROXIMITY_BONUS = 3
+EXACT_MATCH_BONUS = 1.5
+ARTICLE_PREFIX = "the "
 
 
 class PlaceMatch(NamedTuple):
@@ -44,17 +49,31 @@ def search_places(*, query: str, bias: Coordinates | None = None) -> list[PlaceM
     interpretations = find_qualified_interpretations(words)
 
     exact_names = _find_exact_names(key, interpretations, bias, can_be_code=query.isupper())
-    if not exact_names and words[0] == "the":
-        exact_names = _find_names_after_article(words[1:], bias)
+    exact_names = exact_names or _find_names_without_titles(key, interpretations, bias)
     inexact_names = _find_completed_names(key, bias)
     if not exact_names and not inexact_names:
         inexact_names = _find_partly_exact_names(words, interpretations, bias)
         inexact_names = inexact_names or _find_corrected_names(key, interpretations, bias)
 
+    return _merge_matches(exact_names, inexact_names, bias)
+
+
+def _merge_matches(
+    exact_names: list[PlaceName], inexact_names: list[PlaceName], bias: Coordinates | None
+) -> list[PlaceMatch]:
+    """Put the best exact name first. After it, "mil" suggests Milan before villages called Mil."""
+    exact_place_ids = {name.place_id for name in exact_names}
+
+    def compute_merged_score(name: PlaceName) -> float:
+        return _compute_score(name, bias) + EXACT_MATCH_BONUS * (name in exact_names)
+
+    names = exact_names[:1] + sorted(
+        exact_names + inexact_names, key=compute_merged_score, reverse=True
+    )
     matches_by_label: dict[str, PlaceMatch] = {}
-    for names, is_exact_match in ((exact_names, True), (inexact_names, False)):
-        for name in names:
-            matches_by_label.setdefault(name.place.label, PlaceMatch(name.place, is_exact_match))
+    for name in names:
+        match = PlaceMatch(name.place, is_exact_match=name.place_id in exact_place_ids)
+        matches_by_label.setdefault(name.place.label, match)
     return list(matches_by_label.values())[:MAX_RESULT_COUNT]
 
 
@@ -67,19 +86,38 @@ def _find_exact_names(
     return _find_names(conditions, bias)
 
 
-def _find_names_after_article(words: Sequence[str], bias: Coordinates | None) -> list[PlaceName]:
-    """Match "the Netherlands", "the Algarve" and a nearby "the Marais", but not "the Wall"."""
+def _find_names_without_titles(
+    key: str, interpretations: list[Interpretation], bias: Coordinates | None
+) -> list[PlaceName]:
+    """Match "Kyoto Prefecture", "the Netherlands" and a nearby "the Marais", but not "the Wall"."""
     is_country_or_state = Q(
         place__place_type__in=[PlaceType.COUNTRY, PlaceType.REGION], place__ancestor_ids__len__lte=1
     )
-    scope = is_country_or_state | _build_nearby_condition(bias)
-    return _find_names([Q(key=build_name_key(words)) & scope], bias)
+    conditions = []
+    for item in [Interpretation(key, Q()), *interpretations]:
+        if titled_name := parse_titled_name(item.name_key):
+            name_key, place_types = titled_name
+            scope = Q(place__place_type__in=place_types) & (
+                item.scope or _build_plausibility_condition(bias)
+            )
+        elif item.name_key.startswith(ARTICLE_PREFIX):
+            name_key = item.name_key.removeprefix(ARTICLE_PREFIX)
+            scope = item.scope or is_country_or_state | _build_nearby_condition(bias)
+        else:
+            continue
+        conditions.append(Q(key=name_key, is_code=False) & scope)
+    return _find_names(conditions, bias)
 
 
 def _find_completed_names(key: str, bias: Coordinates | None) -> list[PlaceName]:
     if len(key) < MIN_PREFIX_LENGTH:
         return []
-    return _find_names([Q(key__startswith=key, is_code=False)], bias)
+    condition = Q(key__startswith=key, is_code=False)
+    if key.startswith(ARTICLE_PREFIX):
+        # "the city" is a phrase, not the start of a nickname such as "The City of Angels".
+        condition &= Q(place__name__istartswith=ARTICLE_PREFIX)
+        condition &= _build_plausibility_condition(bias)
+    return _find_names([condition], bias)
 
 
 def _find_partly_exact_names(
@@ -101,36 +139,32 @@ def _find_partly_exact_names(
 def _find_corrected_names(
     key: str, interpretations: list[Interpretation], bias: Coordinates | None
 ) -> list[PlaceName]:
-    is_plausible = Q(rank__gte=MIN_CORRECTION_RANK) | _build_nearby_condition(bias)
-    edit_counts: dict[PlaceName, int] = {}
-    for item in [Interpretation(key, is_plausible), *interpretations]:
-        edit_limit = compute_edit_limit(item.name_key)
-        if edit_limit == 0:
-            continue
-        is_similar = Q(key__in=build_single_edit_variants(item.name_key)) | Q(
-            key__trigram_similar=item.name_key, rank__gte=PROMINENT_RANK
-        )
-        for name in _find_names([is_similar & item.scope & Q(is_code=False)], bias):
-            edit_count = count_edits(item.name_key, name.key)
-            if edit_count <= edit_limit:
-                edit_counts.setdefault(name, edit_count)
-    return sorted(edit_counts, key=lambda name: (edit_counts[name], -_compute_score(name, bias)))
+    """Return the names with the fewest edits from `key` or from a qualified name."""
+    names_by_edit_count = defaultdict(list)
+    for item in [Interpretation(key, _build_plausibility_condition(bias)), *interpretations]:
+        if edit_limit := compute_edit_limit(item.name_key):
+            for name in _find_names([build_typo_condition(item.name_key) & item.scope], bias):
+                if (edit_count := count_edits(item.name_key, name.key)) <= edit_limit:
+                    names_by_edit_count[edit_count].append(name)
+    return names_by_edit_count[min(names_by_edit_count, default=0)]
 
 
 def _find_names(conditions: Sequence[Q], bias: Coordinates | None) -> list[PlaceName]:
     """Return the best names that match any of `conditions`, best first."""
     if not conditions:
         return []
-    matching_names = (
-        PlaceName.objects.filter(Q(*conditions, _connector=Q.OR))
-        .select_related("place")
-        .defer("place__extent")
-        .order_by("-rank", "place_id")
-    )
+    matching_names = PlaceName.objects.filter(reduce(or_, conditions)).order_by("-rank", "place_id")
     names = list(matching_names[:MAX_CANDIDATE_COUNT])
     if bias and len(names) == MAX_CANDIDATE_COUNT:
         names += matching_names.filter(_build_nearby_condition(bias))[:MAX_CANDIDATE_COUNT]
-    return _sort_by_score(names, bias)
+    # A join would read the place of every name with a short prefix before applying the limit.
+    prefetch_related_objects(names, Prefetch("place", Place.objects.defer("extent")))
+    return sorted(names, key=lambda name: _compute_score(name, bias), reverse=True)
+
+
+def _build_plausibility_condition(bias: Coordinates | None) -> Q:
+    """Nearly any word resembles some village, so a loose match must be large or near `bias`."""
+    return Q(rank__gte=MIN_PLAUSIBLE_RANK) | _build_nearby_condition(bias)
 
 
 def _build_nearby_condition(bias: Coordinates | None) -> Q:
@@ -141,10 +175,6 @@ def _build_nearby_condition(bias: Coordinates | None) -> Q:
     return is_settlement & build_proximity_condition(
         "place__extent", [bias], NEARBY_DISTANCE_METERS
     )
-
-
-def _sort_by_score(names: Iterable[PlaceName], bias: Coordinates | None) -> list[PlaceName]:
-    return sorted(names, key=lambda name: -_compute_score(name, bias))
 
 
 def _compute_score(name: PlaceName, bias: Coordinates | None) -> float:

@@ -3,12 +3,14 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from functools import reduce
+from operator import or_
 
 from django.db.models import Q
 
 from geocoding.models import PROMINENT_RANK, PlaceName
 from geocoding.name_keys import build_name_key
-from geocoding.typos import build_single_edit_variants
+from geocoding.typos import build_single_edit_condition, compute_edit_limit
 
 MAX_QUALIFIER_COUNT = 3
 MAX_INEXACT_QUALIFIER_WORD_COUNT = 2
@@ -37,7 +39,7 @@ def find_qualified_interpretations(words: Sequence[str]) -> list[Interpretation]
     interpretations = []
     for index in range(1, len(words)):
         if scopes := list(_build_scopes(words[index:], place_ids_by_key, MAX_QUALIFIER_COUNT)):
-            any_scope = Q(*scopes, _connector=Q.OR)
+            any_scope = reduce(or_, scopes)
             interpretations.append(Interpretation(build_name_key(words[:index]), any_scope))
     return interpretations
 
@@ -49,10 +51,10 @@ def find_inexactly_qualified_interpretations(words: Sequence[str]) -> list[Inter
         key = build_name_key(words[index:])
         if len(key) < 2:
             continue
-        qualifier_names = PlaceName.objects.filter(
-            Q(key__startswith=key) | Q(key__in=build_single_edit_variants(key)),
-            rank__gte=PROMINENT_RANK,
-        )
+        is_similar = Q(key__startswith=key)
+        if compute_edit_limit(key) > 0:
+            is_similar |= build_single_edit_condition(key)
+        qualifier_names = PlaceName.objects.filter(is_similar, rank__gte=PROMINENT_RANK)
         if place_ids := list(qualifier_names.values_list("place_id", flat=True).distinct()):
             scope = Q(place__ancestor_ids__overlap=place_ids)
             interpretations.append(Interpretation(build_name_key(words[:index]), scope))

@@ -24,6 +24,7 @@ class Place(models.Model):
     place_type = models.CharField(choices=PlaceType.choices)
     name = models.CharField()
     label = models.CharField()
+    parent_town_name = models.CharField(null=True)
     country_code = models.CharField(max_length=2)
     country_name = models.CharField()
     # The places that contain this one: its country, its regions and an enclosing town.

@@ -36,6 +36,7 @@ class _Settlement(NamedTuple):
 
     name: str
     is_town: bool
+    parent_town_name: str | None
     country: _Country
     center: Coordinates
     radius_meters: float
@@ -100,7 +101,7 @@ def _find_candidates(
             distance_meters = compute_distance_meters(position, settlement.center)
             if distance_meters <= settlement.radius_meters + margin_meters:
                 candidates.append(_Candidate(distance_meters, settlement))
-        yield position, sorted(candidates)
+        yield position, sorted(candidates, key=lambda candidate: candidate.distance_meters)
 
 
 def _load_settlements(
@@ -111,24 +112,18 @@ def _load_settlements(
         build_proximity_condition("extent", positions, margin_meters),
         place_type__in=[PlaceType.TOWN, PlaceType.NEIGHBOURHOOD],
     ).order_by("lat")
+    name_columns = ["name", "parent_town_name", "country_name", "country_code"]
+    rows = places.values_list(*name_columns, "place_type", "lat", "lng", "max_lat", named=True)
     return [
         _Settlement(
             name=row.name,
             is_town=row.place_type == PlaceType.TOWN,
+            parent_town_name=row.parent_town_name,
             country=_Country(row.country_name, row.country_code),
             center=Coordinates(row.lat, row.lng),
             radius_meters=(row.max_lat - row.lat) * METERS_PER_LATITUDE_DEGREE,
         )
-        for row in places.values_list(
-            "name",
-            "place_type",
-            "country_name",
-            "country_code",
-            "lat",
-            "lng",
-            "max_lat",
-            named=True,
-        )
+        for row in rows
     ]
 
 
@@ -147,13 +142,14 @@ def _build_town_address(candidates: list[_Candidate], country: _Country | None) 
     if not town_candidates:
         return None
     town = min(town_candidates, key=compute_relative_distance).settlement
-    names = [town.name, town.country.name]
-    distance_meters, nearest_settlement = next(
+    distance_meters, neighbourhood = next(
         candidate for candidate in candidates if candidate.settlement.country == town.country
     )
-    if distance_meters <= MAX_NEIGHBOURHOOD_DISTANCE_METERS:
-        names.insert(0, nearest_settlement.name)
-    return Address(", ".join(dict.fromkeys(names)), town.name, *town.country)
+    if distance_meters > MAX_NEIGHBOURHOOD_DISTANCE_METERS:
+        neighbourhood = town
+    city = neighbourhood.parent_town_name or town.name
+    distinct_names = dict.fromkeys([neighbourhood.name, city, town.country.name])
+    return Address(", ".join(distinct_names), city, *town.country)
 
 
 def _build_rural_address(candidates: list[_Candidate], country: _Country | None) -> Address | None:

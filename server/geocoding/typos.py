@@ -1,6 +1,9 @@
 import string
 
+from django.db.models import Q
 from rapidfuzz.distance import OSA
+
+from geocoding.models import PROMINENT_RANK
 
 MAX_EDIT_COUNT = 2
 # Longer text is a sentence, not a misspelled name, and would have thousands of variants.
@@ -20,10 +23,14 @@ def count_edits(first_key: str, second_key: str) -> int:
     return OSA.distance(first_key, second_key)
 
 
-def build_single_edit_variants(key: str) -> set[str]:
-    """Return the keys one edit from `key`. Trigrams miss most of these in a short name."""
-    if compute_edit_limit(key) == 0:
-        return set()
+def build_typo_condition(key: str) -> Q:
+    """Match every name one edit from `key`, and the prominent names with similar trigrams."""
+    is_similar = Q(key__trigram_similar=key, rank__gte=PROMINENT_RANK)
+    return (build_single_edit_condition(key) | is_similar) & Q(is_code=False)
+
+
+def build_single_edit_condition(key: str) -> Q:
+    """Enumerate the variants, because one typo in a short name changes most of its trigrams."""
     alphabet = {*string.ascii_lowercase, " ", *key}
     variants = set()
     for index in range(len(key) + 1):
@@ -32,4 +39,4 @@ def build_single_edit_variants(key: str) -> set[str]:
         variants.add(head + tail[1:2] + tail[:1] + tail[2:])
         variants.update(head + letter + tail for letter in alphabet)
         variants.update(head + letter + tail[1:] for letter in alphabet)
-    return variants - {key}
+    return Q(key__in=variants - {key})

@@ -24,6 +24,7 @@ def create_place(
         place_type=place_type if parent else PlaceType.COUNTRY,
         name=name,
         label=f"{name}, {parent.label}" if parent else name,
+        parent_town_name=parent.name if place_type == PlaceType.NEIGHBOURHOOD else None,
         country_code=parent.country_code if parent else code,
         country_name=parent.country_name if parent else name,
         ancestor_ids=[*parent.ancestor_ids, parent.id] if parent else [],
