@@ -151,6 +151,46 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /exports/{exportFormat}:
+    get:
+      operationId: downloadExport
+      parameters:
+      - in: path
+        name: exportFormat
+        schema:
+          type: string
+          enum:
+          - csv
+          - geojson
+          - kml
+          - zip
+        required: true
+      tags:
+      - exports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+            application/geo+json:
+              schema:
+                type: string
+                format: binary
+            application/vnd.google-earth.kml+xml:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /friendships:
     get:
       operationId: listFriendships
@@ -319,6 +359,104 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /imports:
+    get:
+      operationId: listImports
+      description: List the confirmed imports of the last 30 days, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - imports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createImport
+      description: Parse a file and return its preview. Nothing is written until it
+        is confirmed.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}:
+    get:
+      operationId: getImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}/confirm:
+    post:
+      operationId: confirmImport
+      description: Start a previewed import or resume a failed one. Repeating the
+        call changes nothing.
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportConfirmationRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportDetail'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1443,6 +1581,165 @@ components:
           type: string
       required:
       - status
+    ImportConfirmationRequest:
+      type: object
+      properties:
+        visibility:
+          allOf:
+          - $ref: '#/components/schemas/Visibility'
+          default: private
+    ImportDetail:
+      type: object
+      description: '`placeCount` is the sum of `newCount`, `duplicateCount` and `unlocatedCount`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        status:
+          $ref: '#/components/schemas/ImportStatus'
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        placeCount:
+          type: integer
+        newCount:
+          type: integer
+        duplicateCount:
+          type: integer
+        unlocatedCount:
+          type: integer
+        listCount:
+          type: integer
+        importedCount:
+          type: integer
+          description: Rises to newCount while the import runs.
+        createdAt:
+          type: string
+          format: date-time
+        unlocatedPlaces:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnlocatedPlace'
+        notices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportNotice'
+      required:
+      - createdAt
+      - duplicateCount
+      - fileName
+      - id
+      - importedCount
+      - listCount
+      - newCount
+      - notices
+      - placeCount
+      - status
+      - unlocatedCount
+      - unlocatedPlaces
+      - visibility
+    ImportNotice:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ImportNoticeCode'
+        subject:
+          type: string
+          description: The name of the record, list or file.
+      required:
+      - code
+      - subject
+    ImportNoticeCode:
+      enum:
+      - duplicate
+      - not_a_point
+      - linked_file
+      - unrelated_file
+      - unreadable_file
+      - extra_cells
+      - invalid_position
+      - invalid_rating
+      - rounded_rating
+      - invalid_date
+      - ambiguous_date
+      - shortened_title
+      - shortened_address
+      - shortened_note
+      - shortened_labels
+      - shortened_list
+      - linked_photos
+      type: string
+    ImportPage:
+      type: object
+      description: The base of every collection response. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSummary'
+      required:
+      - nextCursor
+      - results
+    ImportStatus:
+      enum:
+      - previewed
+      - running
+      - completed
+      - failed
+      type: string
+    ImportSummary:
+      type: object
+      description: '`placeCount` is the sum of `newCount`, `duplicateCount` and `unlocatedCount`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        status:
+          $ref: '#/components/schemas/ImportStatus'
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        placeCount:
+          type: integer
+        newCount:
+          type: integer
+        duplicateCount:
+          type: integer
+        unlocatedCount:
+          type: integer
+        listCount:
+          type: integer
+        importedCount:
+          type: integer
+          description: Rises to newCount while the import runs.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - duplicateCount
+      - fileName
+      - id
+      - importedCount
+      - listCount
+      - newCount
+      - placeCount
+      - status
+      - unlocatedCount
+      - visibility
+    ImportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     ListCreateRequest:
       type: object
       description: Repeating an `id` returns the stored list unchanged.
@@ -2222,6 +2519,50 @@ components:
       - dark
       - light
       type: string
+    UnlocatedPlace:
+      type: object
+      description: A record without exact coordinates. Create its tag with this `id`
+        to resolve it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        address:
+          type: string
+        note:
+          type: string
+        labels:
+          type: array
+          items:
+            type: string
+        rating:
+          type: integer
+          nullable: true
+        category:
+          $ref: '#/components/schemas/Category'
+        subcategory:
+          type: string
+          nullable: true
+        visitStatus:
+          $ref: '#/components/schemas/VisitStatus'
+        listIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - address
+      - category
+      - id
+      - labels
+      - listIds
+      - note
+      - rating
+      - subcategory
+      - title
+      - visitStatus
     UserSummary:
       type: object
       description: Everything that one user may know about another.

@@ -1,3 +1,15 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from import_export.views import (
+    ExportView,
+    ImportCollectionView,
+    ImportConfirmationView,
+    ImportDetailView,
+)
+
+urlpatterns = [
+    path("exports/<str:export_format>", ExportView.as_view()),
+    path("imports", ImportCollectionView.as_view()),
+    path("imports/<uuid:import_id>", ImportDetailView.as_view()),
+    path("imports/<uuid:import_id>/confirm", ImportConfirmationView.as_view()),
+]

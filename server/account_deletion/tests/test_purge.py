@@ -20,6 +20,7 @@ from accounts.users import create_user
 from common.tests.images import build_image_file
 from friendships.models import RequestCooldown
 from friendships.tests.factories import BlockFactory, FriendshipFactory
+from import_export.tests.helpers import preview_file
 from lists.tests.factories import SaveFactory, TagListFactory
 from moderation.models import Report
 from search.models import SearchTerm
@@ -53,6 +54,7 @@ def create_content(account):
     delete_tag(owner=account, tag_id=uuid.uuid4())
     SaveFactory(tag_list=TagListFactory(owner=account, name=MARKER_WORD))
     SaveFactory(tag=tag)
+    preview_file(account, f"name,lat,lng\n{MARKER_WORD},45,9")
 
 
 def create_relationships(account):

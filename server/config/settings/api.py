@@ -27,6 +27,8 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "FriendshipStatus": "friendships.models.FriendshipStatus",
+        "ImportNoticeCode": "import_export.parsed_file.NoticeCode",
+        "ImportStatus": "import_export.models.ImportStatus",
         "ReportReason": "moderation.models.ReportReason",
         "ReportTargetType": "moderation.models.ReportTargetType",
         "ThemeName": "accounts.models.Theme",

@@ -11,6 +11,7 @@ DAILY_TASK_SCHEDULES = {
     "account_deletion.tasks.purge_deleted_accounts": crontab(hour=3, minute=0),
     "accounts.tasks.purge_expired_credentials": crontab(hour=3, minute=10),
     "tags.tasks.purge_unattached_photos": crontab(hour=3, minute=20),
+    "import_export.tasks.purge_expired_imports": crontab(hour=3, minute=30),
     "tag_queries.tasks.purge_orphan_search_terms": crontab(hour=4, minute=0),
 }
 CELERY_BEAT_SCHEDULE = {

@@ -1,0 +1,1 @@
+"""One generator for each export format. None holds all tags or photos in memory."""

@@ -1,0 +1,1 @@
+"""One reader for each file format. `readers.files.read_file` chooses among them."""
