@@ -90,5 +90,10 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['test/**/*.js'],
+    languageOptions: { globals: { afterAll: 'readonly', jest: 'readonly' } },
+  },
+  // Playwright reads a fixture's dependencies from its object pattern, which can be empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 );

@@ -18,6 +18,9 @@ module.exports = {
   testPathIgnorePatterns: ['<rootDir>/test/integration/'],
   // The first render in a test file includes the Babel transform of lazily required modules.
   testTimeout: 120_000,
+  // StatusBar keeps an immediate from one test to the next. Node's event loop hangs when the real
+  // clearImmediate receives a fake one.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')}))`],

@@ -9,6 +9,7 @@ const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 200;
 
 export interface RunningProcess {
+  exitEvent: Promise<unknown>;
   stop(): Promise<void>;
 }
 
@@ -37,6 +38,7 @@ export function startPython(args: string[], variables: NodeJS.ProcessEnv): Runni
   const exitEvent = once(child, 'exit');
   process.once('exit', () => child.kill('SIGKILL'));
   return {
+    exitEvent,
     async stop() {
       child.kill('SIGKILL');
       await exitEvent;
@@ -68,6 +70,6 @@ export async function waitForPort(port: number): Promise<void> {
     if (Date.now() > deadlineMs) {
       throw new Error(`Nothing listens on port ${port} after ${STARTUP_TIMEOUT_MS} ms`);
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
   }
 }

@@ -52,7 +52,11 @@ export async function startTestServer(suiteName: string): Promise<TestServer> {
 
   const commands = variables.REDIS_URL === '' ? [UVICORN_ARGS] : [UVICORN_ARGS, CELERY_ARGS];
   const processes = commands.map(command => startPython(command.split(' '), variables));
-  await waitForPort(TEST_PORTS.server);
+  const earlyExits = processes.map(async ({ exitEvent }) => {
+    await exitEvent;
+    throw new Error('A process of the test server exited during start-up');
+  });
+  await Promise.race([waitForPort(TEST_PORTS.server), ...earlyExits]);
   return {
     url: TEST_SERVER_URL,
     async stop() {
