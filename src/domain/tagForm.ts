@@ -3,7 +3,7 @@ import type { Visibility } from '../api/generated';
 import { zCategory, zVisibility, zVisitStatus } from '../api/generated/zod.gen';
 import type { Coordinates } from './geometry';
 import { displayPhotoSchema } from './photo';
-import type { DisplayTag, TagInput } from './tag';
+import type { TagFields, TagInput } from './tag';
 import { countCharacters, normalizeText } from './text';
 
 export const MAX_TITLE_LENGTH = 80;
@@ -76,43 +76,37 @@ export const tagFormSchema = tagFormValuesSchema
     listIds,
   }));
 
+type TagFieldsWithoutPosition = Omit<TagFields, 'lat' | 'lng'>;
+
+/** The content of an imported row that has no position. */
 export interface NewTagPrefill {
-  position?: Coordinates;
-  title?: string;
-  note?: string;
-  address?: string;
+  newTagId: string;
+  fields: TagFieldsWithoutPosition;
+  listIds: string[];
 }
 
-export function buildNewTagValues(prefill: NewTagPrefill, visibility: Visibility): TagFormValues {
+export function buildEmptyFields(visibility: Visibility): TagFieldsWithoutPosition {
   return {
-    photos: [],
-    title: prefill.title ?? '',
-    address: prefill.address ?? '',
-    position: prefill.position ?? null,
+    title: '',
+    address: '',
     visitStatus: 'visited',
     rating: null,
     category: 'place',
     subcategory: null,
-    labels: { addedLabels: [], inputText: '' },
-    note: prefill.note ?? '',
+    labels: [],
+    note: '',
     visibility,
-    listIds: [],
   };
 }
 
-export function buildExistingTagValues(tag: DisplayTag, listIds: string[]): TagFormValues {
-  return {
-    photos: tag.photos,
-    title: tag.title,
-    address: tag.address,
-    position: { lat: tag.lat, lng: tag.lng },
-    visitStatus: tag.visitStatus,
-    rating: tag.rating,
-    category: tag.category,
-    subcategory: tag.subcategory,
-    labels: { addedLabels: tag.labels, inputText: '' },
-    note: tag.note,
-    visibility: tag.visibility,
-    listIds,
-  };
+export function buildFormValues(
+  fields: TagFieldsWithoutPosition,
+  otherValues: Pick<TagFormValues, 'listIds' | 'photos' | 'position'>,
+): TagFormValues {
+  // Parsing drops the properties that the form does not edit.
+  return tagFormValuesSchema.parse({
+    ...fields,
+    ...otherValues,
+    labels: { addedLabels: fields.labels, inputText: '' },
+  });
 }

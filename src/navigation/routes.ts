@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { PasswordPrompt, UserSummary } from '../api/generated';
 import type { Coordinates } from '../domain/geometry';
+import type { NewTagPrefill } from '../domain/tagForm';
 
 export type MainTabParamList = {
   Map: { focus: { tagId: string; position: Coordinates } } | undefined;
@@ -11,7 +12,7 @@ export type MainTabParamList = {
 };
 
 /** Without `position`, the editor asks the user to place the pin before saving. */
-type NewTagParams = { position?: Coordinates; title?: string; note?: string; address?: string };
+type NewTagParams = { position?: Coordinates; prefill?: NewTagPrefill };
 
 export type RootStackParamList = {
   SignIn: undefined;

@@ -1,10 +1,6 @@
+import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
-import {
-  buildExistingTagValues,
-  buildNewTagValues,
-  type TagFormValues,
-  tagFormValuesSchema,
-} from '../../domain/tagForm';
+import { buildEmptyFields, buildFormValues, tagFormValuesSchema } from '../../domain/tagForm';
 import { selectEditorDraft } from '../../store/editorDraft';
 import { selectListIdsWithTag } from '../../store/listSelectors';
 import { selectDefaultVisibility } from '../../store/profileSelectors';
@@ -12,10 +8,11 @@ import type { RootState } from '../../store/storeTypes';
 import { selectOwnTag } from '../../store/tagSelectors';
 
 type TagEditorParams = ReactNavigation.RootParamList['TagEditor'];
+type NewTagParams = Exclude<TagEditorParams, { tagId: string }>;
 
 const tagDraftSchema = z.object({
-  /** Null for a new tag. */
-  tagId: z.string().nullable(),
+  tagId: z.string(),
+  isNewTag: z.boolean(),
   /** The values that the editor first opened with. Saving writes only what differs from them. */
   initialValues: tagFormValuesSchema,
   values: tagFormValuesSchema,
@@ -24,27 +21,54 @@ const tagDraftSchema = z.object({
 export type TagDraft = z.infer<typeof tagDraftSchema>;
 
 export function readStoredDraft(state: RootState): TagDraft | undefined {
-  return tagDraftSchema.safeParse(selectEditorDraft(state)?.content).data;
+  const draft = tagDraftSchema.safeParse(selectEditorDraft(state)?.content).data;
+  // The app can be killed between saving a tag and deleting its draft.
+  const isAlreadySaved = draft?.isNewTag && selectOwnTag(state, draft.tagId) !== undefined;
+  return isAlreadySaved ? undefined : draft;
 }
 
-function buildInitialValues(state: RootState, params: TagEditorParams): TagFormValues | undefined {
-  if (!('tagId' in params)) {
-    return buildNewTagValues(params, selectDefaultVisibility(state));
+function openNewTagDraft(state: RootState, { position, prefill }: NewTagParams): TagDraft {
+  const storedDraft = readStoredDraft(state);
+  if (storedDraft?.isNewTag && !position && !prefill) {
+    return storedDraft;
   }
-  const tag = selectOwnTag(state, params.tagId);
-  return tag && buildExistingTagValues(tag, selectListIdsWithTag(state, tag.id));
+  const fields = prefill?.fields ?? buildEmptyFields(selectDefaultVisibility(state));
+  const values = buildFormValues(fields, {
+    listIds: prefill?.listIds ?? [],
+    photos: [],
+    position: position ?? null,
+  });
+  return {
+    tagId: prefill?.newTagId ?? generateUuid(),
+    isNewTag: true,
+    initialValues: values,
+    values,
+  };
 }
 
-/**
- * Resumes the stored draft if it is for the same tag, and starts a new one otherwise. Returns
- * undefined when `params.tagId` is not one of the user's tags.
- */
-export function openDraft(state: RootState, params: TagEditorParams): TagDraft | undefined {
-  const tagId = 'tagId' in params ? params.tagId : null;
+function openExistingTagDraft(state: RootState, tagId: string): TagDraft | undefined {
   const storedDraft = readStoredDraft(state);
   if (storedDraft?.tagId === tagId) {
     return storedDraft;
   }
-  const initialValues = buildInitialValues(state, params);
-  return initialValues && { tagId, initialValues, values: initialValues };
+  const tag = selectOwnTag(state, tagId);
+  if (!tag) {
+    return undefined;
+  }
+  const values = buildFormValues(tag, {
+    listIds: selectListIdsWithTag(state, tagId),
+    photos: tag.photos,
+    position: tag,
+  });
+  return { tagId, isNewTag: false, initialValues: values, values };
+}
+
+/**
+ * Resumes the stored draft if it matches `params`, and starts a new one otherwise. Returns
+ * undefined when `params.tagId` is not one of the user's tags.
+ */
+export function openDraft(state: RootState, params: TagEditorParams): TagDraft | undefined {
+  return 'tagId' in params
+    ? openExistingTagDraft(state, params.tagId)
+    : openNewTagDraft(state, params);
 }

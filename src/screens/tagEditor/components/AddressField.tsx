@@ -12,16 +12,19 @@ import { useCurrentAddress } from '../hooks/useCurrentAddress';
 import { AddressSuggestionList } from './AddressSuggestionList';
 
 interface AddressFieldProps {
-  /** False once another field has received the focus, which hides the suggestions. */
-  isActive: boolean;
+  /** Hides the suggestions. Dismissing the keyboard does not, since it uncovers more of them. */
+  isOtherFieldFocused: boolean;
 }
 
-export function AddressField({ isActive }: AddressFieldProps) {
+export function AddressField({ isOtherFieldFocused }: AddressFieldProps) {
   const { control, setValue } = useFormContext<TagFormValues>();
   const { field, fieldState } = useController({ control, name: 'address' });
   const position = useWatch({ control, name: 'position' });
   const [typedText, setTypedText] = useState('');
-  const { suggestions, isOffline } = useAddressSuggestions(isActive ? typedText : '', position);
+  const { suggestions, isOffline } = useAddressSuggestions(
+    isOtherFieldFocused ? '' : typedText,
+    position,
+  );
   const { positionRequest, lookupStatus, dismissFailure } = useCurrentAddress();
   const offlineHint = isOffline || lookupStatus === 'offline' ? "You're offline" : undefined;
   useAnnouncement(offlineHint);

@@ -13,7 +13,7 @@ import { AddPhotoTile } from './AddPhotoTile';
 import { PendingPhotoTile, PhotoTile } from './PhotoTile';
 
 interface PhotoStripProps {
-  tagId: string | null;
+  tagId: string;
   photoImport: PhotoImport;
 }
 
@@ -22,9 +22,7 @@ export function PhotoStrip({ tagId, photoImport }: PhotoStripProps) {
   const styles = useThemedStyles(buildStyles);
   const { field } = useController<TagFormValues, 'photos'>({ name: 'photos' });
   // A saved photo's upload state and source change while the editor is open.
-  const savedPhotos = useAppSelector(state =>
-    tagId ? selectOwnTag(state, tagId)?.photos : undefined,
-  );
+  const savedPhotos = useAppSelector(state => selectOwnTag(state, tagId)?.photos);
   const { pendingCount, isPermissionDenied, addPhotos } = photoImport;
   const photoCount = field.value.length + pendingCount;
 

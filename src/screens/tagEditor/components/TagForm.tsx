@@ -57,7 +57,7 @@ export function TagForm({ draft }: TagFormProps) {
           onPress={() => void form.handleSubmit(saveTag, scrollToFirstError)()}
         />
       }
-      title={draft.tagId === null ? 'New tag' : 'Edit tag'}
+      title={draft.isNewTag ? 'New tag' : 'Edit tag'}
       variant="modal"
     >
       <FormProvider {...form}>
@@ -72,7 +72,9 @@ export function TagForm({ draft }: TagFormProps) {
             <TitleField />
           </View>
           <View {...buildWrapperProps('address')}>
-            <AddressField isActive={lastFocusedField === 'address'} />
+            <AddressField
+              isOtherFieldFocused={lastFocusedField !== null && lastFocusedField !== 'address'}
+            />
           </View>
           <View {...buildWrapperProps('position')}>
             <PositionField />
@@ -87,7 +89,7 @@ export function TagForm({ draft }: TagFormProps) {
             <NoteField />
           </View>
           <SharingFields />
-          {draft.tagId !== null && <DeleteTagButton onLeave={closeEditor} tagId={draft.tagId} />}
+          {!draft.isNewTag && <DeleteTagButton onLeave={closeEditor} tagId={draft.tagId} />}
         </ScrollView>
       </FormProvider>
       <ConfirmationDialog

@@ -13,7 +13,7 @@ export function useTagDraftRestoration(): void {
   useEffect(() => {
     const draft = readStoredDraft(store.getState());
     if (draft) {
-      navigation.navigate('TagEditor', draft.tagId === null ? {} : { tagId: draft.tagId });
+      navigation.navigate('TagEditor', draft.isNewTag ? {} : { tagId: draft.tagId });
       showToast('Draft restored');
     }
   }, [navigation, showToast, store]);

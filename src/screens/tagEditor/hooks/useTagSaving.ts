@@ -23,7 +23,10 @@ function getSaveFailure(error: unknown): SaveFailure {
   return error instanceof ListFullError ? 'listFull' : 'storageError';
 }
 
-export function useTagSaving({ tagId, initialValues }: TagDraft, onSaved: () => void): TagSaving {
+export function useTagSaving(
+  { tagId, isNewTag, initialValues }: TagDraft,
+  onSaved: () => void,
+): TagSaving {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [saveFailure, setSaveFailure] = useState<SaveFailure | null>(null);
@@ -31,8 +34,8 @@ export function useTagSaving({ tagId, initialValues }: TagDraft, onSaved: () => 
   const isSubmittedRef = useRef(false);
 
   function buildWrite(input: TagInput): AppThunk<Promise<unknown>> {
-    if (tagId === null) {
-      return addTag(input);
+    if (isNewTag) {
+      return addTag(input, tagId);
     }
     if (saveFailure === 'tagDeleted') {
       const deletedPhotoIds = initialValues.photos.map(photo => photo.id);
