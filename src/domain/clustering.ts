@@ -7,8 +7,13 @@ export const MAX_MARKER_COUNT = 150;
 /** The selected pin and the device position are mounted in addition to the listed markers. */
 const RESERVED_MARKER_COUNT = 2;
 
-/** No map zooms beyond `maxZoom`, so tags at the same coordinates always form a cluster. */
-export const CLUSTER_OPTIONS = { radius: 56, extent: TILE_SIZE_POINTS, maxZoom: 22 };
+/**
+ * `radius` applies at integer zoom levels, so on screen it is between once and twice that value.
+ * No map zooms beyond `maxZoom`, so tags at the same coordinates always form a cluster. A
+ * `nodeSize` below the default of 64 shortens the index build.
+ */
+export const CLUSTER_OPTIONS = { radius: 36, extent: TILE_SIZE_POINTS, maxZoom: 22, nodeSize: 16 };
+const MERGE_RADIUS_POINTS = 42;
 
 export interface ClusterPoint extends Coordinates {
   id: string;
@@ -63,12 +68,13 @@ function mergePoints<Point extends ClusterPoint>(
   points: readonly Point[],
   zoom: number,
 ): void {
-  const radius = CLUSTER_OPTIONS.radius / getWorldSizePoints(zoom);
+  const squaredRadius = (MERGE_RADIUS_POINTS / getWorldSizePoints(zoom)) ** 2;
   const anchors = markers.map(marker => ({ marker, center: projectPosition(marker.position) }));
   for (const point of points) {
     const { x, y } = projectPosition(point);
     const anchor = anchors.find(
-      ({ center }) => Math.abs(center.y - y) < radius && Math.abs(center.x - x) < radius,
+      ({ center }) =>
+        (center.x - x) * (center.x - x) + (center.y - y) * (center.y - y) < squaredRadius,
     );
     if (anchor) {
       anchor.marker.points.push(point);

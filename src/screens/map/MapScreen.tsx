@@ -12,7 +12,7 @@ import { ResultsList } from './components/ResultsList';
 import { SearchBar } from './components/SearchBar';
 import { useMapController } from './hooks/useMapController';
 import type { TagFocus } from './hooks/useTagFocus';
-import { getShadedArea, isBlockedByOffline } from './mapResults';
+import { getShadedArea, isBlockedByOffline, NO_TAGS } from './mapResults';
 
 interface MapScreenProps {
   route: { params?: { focus: TagFocus } };
@@ -25,6 +25,7 @@ export function MapScreen({ route }: MapScreenProps) {
   const [isEditingQuery, setIsEditingQuery] = useState(false);
   const [cardHeight, setCardHeight] = useState(0);
   const { results, isListVisible } = controller;
+  const hasCarousel = !controller.isCarouselHidden && !controller.hasFirstTagPrompt;
   const isMapCovered = isListVisible || isEditingQuery;
 
   return (
@@ -37,7 +38,7 @@ export function MapScreen({ route }: MapScreenProps) {
           viewport={controller.viewport}
           markers={controller.markers}
           index={controller.index}
-          tags={results.tags}
+          carouselTags={hasCarousel ? results.tags : NO_TAGS}
           selectedTagId={controller.selectedTagId}
           shadedArea={getShadedArea(results)}
           cardHeight={cardHeight}
@@ -60,7 +61,9 @@ export function MapScreen({ route }: MapScreenProps) {
               isElevated={!isListVisible}
               onChange={controller.setFilters}
             />
-            {!isBlockedByOffline(results) && <SyncStatusBanner />}
+            {!isBlockedByOffline(results) && (
+              <SyncStatusBanner style={!isListVisible && styles.floatingBanner} />
+            )}
             {isListVisible ? (
               <ResultsList controller={controller} />
             ) : (
@@ -74,9 +77,10 @@ export function MapScreen({ route }: MapScreenProps) {
   );
 }
 
-const buildStyles = ({ colors }: Theme) =>
+const buildStyles = ({ colors, elevations }: Theme) =>
   StyleSheet.create({
     screen: { backgroundColor: colors.bgScreen, flex: 1, overflow: 'hidden' },
     foreground: { flex: 1, pointerEvents: 'box-none' },
+    floatingBanner: elevations.elevation2,
     cover: { backgroundColor: colors.bgScreen, pointerEvents: 'auto' },
   });

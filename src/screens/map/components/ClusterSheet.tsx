@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ModalBottomSheet } from '../../../components/common/ModalBottomSheet';
 import { TextButton } from '../../../components/common/TextButton';
+import { SaveToListContext, useSaveToList } from '../../../components/lists/SaveToListContext';
 import { TagResult } from '../../../components/tags/TagResult';
 import { formatQuantity } from '../../../domain/formatting';
 import type { DisplayTagSummary } from '../../../domain/tag';
@@ -17,6 +18,7 @@ interface ClusterSheetProps {
 }
 
 export function ClusterSheet({ tags, onTagPress, onClose }: ClusterSheetProps) {
+  const openSaveToList = useSaveToList();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   function openTag(tag: DisplayTagSummary) {
@@ -30,11 +32,14 @@ export function ClusterSheet({ tags, onTagPress, onClose }: ClusterSheetProps) {
       title={`${formatQuantity(tags.length, 'tag')} here`}
       onClose={onClose}
     >
-      <View style={styles.rows}>
-        {tags.slice(0, rowCount).map(tag => (
-          <TagResult key={tag.id} tag={tag} onPress={openTag} />
-        ))}
-      </View>
+      {/* A sheet's content renders above SaveToListProvider. */}
+      <SaveToListContext value={openSaveToList}>
+        <View style={styles.rows}>
+          {tags.slice(0, rowCount).map(tag => (
+            <TagResult key={tag.id} tag={tag} onPress={openTag} />
+          ))}
+        </View>
+      </SaveToListContext>
       {rowCount < tags.length && (
         <TextButton
           label="Show more"

@@ -12,7 +12,7 @@ const PULSE_ANIMATION: CSSAnimationProperties = {
   animationTimingFunction: 'ease-in-out',
 };
 
-/** A decorative marker in the middle of its parent. Touches pass through it to the map. */
+/** A decorative marker over the map. Touches pass through it. */
 export function LongPressHint() {
   const styles = useThemedStyles(buildStyles);
   const isMotionReduced = useReducedMotion();
@@ -33,6 +33,8 @@ const buildStyles = ({ colors, radii }: Theme) =>
     container: {
       ...StyleSheet.absoluteFill,
       alignItems: 'center',
+      // The device's position is often at the center of the map.
+      bottom: '30%',
       justifyContent: 'center',
       pointerEvents: 'none',
     },

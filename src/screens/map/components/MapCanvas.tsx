@@ -24,7 +24,7 @@ interface MapCanvasProps {
   viewport: Viewport;
   markers: Marker<DisplayTagSummary>[];
   index: ClusterIndex<DisplayTagSummary>;
-  tags: readonly DisplayTagSummary[];
+  carouselTags: readonly DisplayTagSummary[];
   selectedTagId: string | null;
   shadedArea: SearchArea | null;
   cardHeight: number;
@@ -39,7 +39,7 @@ export const MapCanvas = memo(function MapCanvasContent({
   viewport,
   markers,
   index,
-  tags,
+  carouselTags,
   selectedTagId,
   shadedArea,
   cardHeight,
@@ -76,7 +76,7 @@ export const MapCanvas = memo(function MapCanvasContent({
         <MarkerLayer
           markers={markers}
           center={viewport.center}
-          tags={tags}
+          carouselTags={carouselTags}
           selectedTagId={selectedTagId}
           onTagPress={onTagPress}
           onClusterPress={expandCluster}

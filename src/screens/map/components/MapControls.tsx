@@ -9,8 +9,9 @@ import type { MapController } from '../hooks/useMapController';
 import { useResultsNotice } from '../hooks/useResultsNotice';
 import { getResultAppearance } from '../mapResults';
 import { buildResultsHeading } from '../resultsHeading';
+import { CreateTagButton } from './CreateTagButton';
 import { LongPressHint } from './LongPressHint';
-import { ModeControls } from './ModeControls';
+import { ModeChips } from './ModeChips';
 import { NoticeCard } from './NoticeCard';
 import { StatusPill } from './StatusPill';
 
@@ -21,9 +22,10 @@ interface MapControlsProps {
 
 /** Everything that floats over the map below the filter chips. */
 export function MapControls({ controller, onCardHeightChange }: MapControlsProps) {
-  const { results, selectedTagId, isCarouselHidden, selectTag, openTag } = controller;
+  const { results, selectedTagId, hasFirstTagPrompt, isCarouselHidden, selectTag, openTag } =
+    controller;
   const { width: windowWidth } = useWindowDimensions();
-  const { notice, isFirstTagPrompt } = useResultsNotice(controller);
+  const notice = useResultsNotice(controller);
   useAnnouncement(notice?.title);
   const hasTags = results.tags.length > 0;
   const hasSkeleton = !hasTags && results.status === 'loading' && results.mode !== 'browse';
@@ -31,10 +33,17 @@ export function MapControls({ controller, onCardHeightChange }: MapControlsProps
   return (
     <View style={styles.container}>
       <View style={styles.openArea}>
-        {isFirstTagPrompt && <LongPressHint />}
-        <StatusPill controller={controller} canReportEmptyArea={!isFirstTagPrompt} />
+        {hasFirstTagPrompt && <LongPressHint />}
+        <StatusPill controller={controller} canReportEmptyArea={!hasFirstTagPrompt} />
       </View>
-      {results.mode !== 'search' && <ModeControls controller={controller} />}
+      {results.mode !== 'search' && (
+        <View style={styles.modeRow}>
+          <View style={styles.modeChips}>
+            <ModeChips controller={controller} />
+          </View>
+          <CreateTagButton onPress={controller.createTag} />
+        </View>
+      )}
       {results.mode === 'search' && hasTags && <MapPill {...buildResultsHeading(results)} />}
       <View onLayout={({ nativeEvent }) => onCardHeightChange(nativeEvent.layout.height)}>
         <View style={styles.singleCard}>
@@ -67,5 +76,18 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   openArea: { flex: 1, pointerEvents: 'box-none' },
+  modeRow: {
+    alignItems: 'flex-end',
+    flexDirection: 'row',
+    paddingHorizontal: spacing.space16,
+    pointerEvents: 'box-none',
+  },
+  modeChips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.space8,
+    pointerEvents: 'box-none',
+  },
   singleCard: { paddingHorizontal: spacing.space16 },
 });

@@ -13,7 +13,7 @@ const MAX_PHOTO_MARKER_COUNT = 40;
 interface MarkerLayerProps {
   markers: Marker<DisplayTagSummary>[];
   center: Coordinates;
-  tags: readonly DisplayTagSummary[];
+  carouselTags: readonly DisplayTagSummary[];
   selectedTagId: string | null;
   onTagPress: (tag: DisplayTagSummary) => void;
   onClusterPress: (cluster: Marker<DisplayTagSummary>) => void;
@@ -22,7 +22,7 @@ interface MarkerLayerProps {
 export function MarkerLayer({
   markers,
   center,
-  tags,
+  carouselTags,
   selectedTagId,
   onTagPress,
   onClusterPress,
@@ -31,11 +31,11 @@ export function MarkerLayer({
   const photoTags = new Set(pinTags.slice(0, MAX_PHOTO_MARKER_COUNT - 1));
 
   // A tag that the user selected gets a pin above its cluster. The first card's tag does not.
-  const selectedTag = tags.find(tag => tag.id === selectedTagId);
+  const selectedTag = carouselTags.find(tag => tag.id === selectedTagId);
   if (selectedTag && !pinTags.some(tag => tag.id === selectedTagId)) {
     pinTags.push(selectedTag);
   }
-  const highlightedTagId = (selectedTag ?? tags[0])?.id;
+  const highlightedTagId = (selectedTag ?? carouselTags[0])?.id;
 
   // A native map removes and adds each child that changes its index, so the order must be stable.
   pinTags.sort((first, second) => (first.id < second.id ? -1 : 1));

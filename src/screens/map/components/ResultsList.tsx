@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../../components/common/ChipRow';
 import { Spinner } from '../../../components/common/Spinner';
 import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
 import { TagListItemSkeleton } from '../../../components/tags/TagListItemSkeleton';
@@ -9,10 +10,11 @@ import { spacing } from '../../../styles/tokens';
 import type { MapController } from '../hooks/useMapController';
 import { useResultsNotice } from '../hooks/useResultsNotice';
 import { getResultAppearance } from '../mapResults';
-import { ModeControls } from './ModeControls';
+import { CreateTagButton } from './CreateTagButton';
+import { ModeChips } from './ModeChips';
 import { ResultsListHeader } from './ResultsListHeader';
 
-const MODE_CONTROLS_CLEARANCE = 120;
+const CREATE_BUTTON_CLEARANCE = 80;
 
 interface ResultsListProps {
   controller: MapController;
@@ -20,12 +22,17 @@ interface ResultsListProps {
 
 export function ResultsList({ controller }: ResultsListProps) {
   const { results, filters, openTag } = controller;
-  const { notice } = useResultsNotice(controller);
+  const notice = useResultsNotice(controller);
   useAnnouncement(notice?.title);
   const hasTags = results.tags.length > 0;
 
   return (
     <View style={styles.container}>
+      {results.mode !== 'search' && (
+        <ChipRow>
+          <ModeChips controller={controller} />
+        </ChipRow>
+      )}
       {notice && (
         <ScrollView contentContainerStyle={styles.placeholder}>
           <StatePlaceholder {...notice} />
@@ -50,8 +57,8 @@ export function ResultsList({ controller }: ResultsListProps) {
         />
       )}
       {results.mode !== 'search' && (
-        <View style={styles.modeControls}>
-          <ModeControls controller={controller} />
+        <View style={styles.createButton}>
+          <CreateTagButton onPress={controller.createTag} />
         </View>
       )}
     </View>
@@ -59,15 +66,9 @@ export function ResultsList({ controller }: ResultsListProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden', paddingTop: spacing.space4 },
-  placeholder: { flexGrow: 1, paddingBottom: MODE_CONTROLS_CLEARANCE },
-  rows: { paddingBottom: MODE_CONTROLS_CLEARANCE },
+  container: { flex: 1 },
+  placeholder: { flexGrow: 1, paddingBottom: CREATE_BUTTON_CLEARANCE },
+  rows: { paddingBottom: CREATE_BUTTON_CLEARANCE },
   footer: { padding: spacing.space16 },
-  modeControls: {
-    bottom: spacing.space24,
-    left: 0,
-    pointerEvents: 'box-none',
-    position: 'absolute',
-    right: 0,
-  },
+  createButton: { bottom: spacing.space16, position: 'absolute', right: spacing.space16 },
 });

@@ -3,6 +3,9 @@ import { type MapCameraControls, useMapCamera } from '../../../components/map/us
 import { buildCircleBbox, isInsideBbox } from '../../../domain/geometry';
 import type { SearchArea } from '../../../domain/searchArea';
 import { NO_FILTERS, type TagFilters } from '../../../domain/tagFilters';
+import { useAppSelector } from '../../../store/hooks';
+import { selectIsFirstPullPending } from '../../../store/queueSelectors';
+import { selectHasOwnTags } from '../../../store/tagSelectors';
 import { useAndroidBack } from './useAndroidBack';
 import { type MapModeControls, useMapMode } from './useMapMode';
 import { type MapContent, useMapResults } from './useMapResults';
@@ -20,6 +23,7 @@ export interface MapController extends ViewportState, MapModeControls, MapConten
   setFilters: (filters: TagFilters) => void;
   isListVisible: boolean;
   toggleList: () => void;
+  hasFirstTagPrompt: boolean;
   isCarouselHidden: boolean;
   toggleCarousel: () => void;
   /** Selects a tag, and pans to it if it is out of view. */
@@ -41,6 +45,9 @@ export function useMapController(routeFocus: TagFocus | undefined): MapControlle
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isListVisible, setIsListVisible] = useState(false);
   const [isCarouselHidden, setIsCarouselHidden] = useState(false);
+  const isAccountEmpty = useAppSelector(
+    state => !selectHasOwnTags(state) && !selectIsFirstPullPending(state),
+  );
   const content = useMapResults(mode, filters, viewportState);
   const { tags, cameraBbox } = content.results;
 
@@ -115,6 +122,7 @@ export function useMapController(routeFocus: TagFocus | undefined): MapControlle
     setFilters,
     isListVisible,
     toggleList: () => setIsListVisible(!isListVisible),
+    hasFirstTagPrompt: isAccountEmpty && mode.type === 'browse' && !isListVisible,
     isCarouselHidden,
     toggleCarousel,
     selectTag,

@@ -1,42 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasFilters, NO_FILTERS } from '../../../domain/tagFilters';
-import { useAppSelector } from '../../../store/hooks';
-import { selectIsFirstPullPending } from '../../../store/queueSelectors';
-import type { RootState } from '../../../store/storeTypes';
-import { selectHasOwnTags } from '../../../store/tagSelectors';
 import { buildResultsNotice, type Notice } from '../resultsNotice';
 import type { MapController } from './useMapController';
 
-interface ResultsNotice {
-  notice: Notice | null;
-  isFirstTagPrompt: boolean;
-}
-
-function selectIsAccountEmpty(state: RootState): boolean {
-  return !selectHasOwnTags(state) && !selectIsFirstPullPending(state);
-}
-
 /** Returns the notice that replaces the carousel or the list, if any. */
-export function useResultsNotice(controller: MapController): ResultsNotice {
+export function useResultsNotice(controller: MapController): Notice | null {
   const navigation = useNavigation();
-  const isAccountEmpty = useAppSelector(selectIsAccountEmpty);
-  const { results, filters, isListVisible, setFilters, createTag, submitSearch, showArea } =
-    controller;
-  const isFirstTagPrompt = isAccountEmpty && results.mode === 'browse' && !isListVisible;
+  const { results, filters, setFilters, createTag, submitSearch, showArea } = controller;
 
-  if (isFirstTagPrompt) {
-    const notice: Notice = {
+  if (controller.hasFirstTagPrompt) {
+    return {
       icon: 'map-marker-plus',
       title: 'Long-press anywhere to tag your first place',
       action: { label: 'Import places', onPress: () => navigation.navigate('Import') },
     };
-    return { notice, isFirstTagPrompt };
   }
-  if (results.mode === 'browse' && !isListVisible) {
+  if (results.mode === 'browse' && !controller.isListVisible) {
     // Over the map, a status pill describes an empty area.
-    return { notice: null, isFirstTagPrompt };
+    return null;
   }
   const clearFilters = hasFilters(filters) ? () => setFilters(NO_FILTERS) : undefined;
-  const notice = buildResultsNotice(results, { clearFilters, createTag, submitSearch, showArea });
-  return { notice, isFirstTagPrompt };
+  return buildResultsNotice(results, { clearFilters, createTag, submitSearch, showArea });
 }

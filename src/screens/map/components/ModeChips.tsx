@@ -1,0 +1,34 @@
+import { ToggleChip } from '../../../components/common/ToggleChip';
+import type { MapController } from '../hooks/useMapController';
+
+interface ModeChipsProps {
+  controller: MapController;
+}
+
+export function ModeChips({ controller }: ModeChipsProps) {
+  const { mode, positionRequest, isListVisible, toggleNear, togglePopular } = controller;
+  const variant = isListVisible ? 'chip' : 'mode';
+  return (
+    <>
+      <ToggleChip
+        label="Near me"
+        icon="near-me"
+        iconColor="infoFg"
+        variant={variant}
+        isElevated={!isListVisible}
+        isSelected={mode.type === 'near'}
+        isBusy={positionRequest.status === 'locating'}
+        onPress={toggleNear}
+      />
+      <ToggleChip
+        label="Popular here"
+        icon="fire"
+        iconColor="accentFg"
+        variant={variant}
+        isElevated={!isListVisible}
+        isSelected={mode.type === 'popular'}
+        onPress={togglePopular}
+      />
+    </>
+  );
+}
