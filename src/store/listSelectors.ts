@@ -3,14 +3,9 @@ import { shallowEqual } from 'react-redux';
 import type { UserSummary } from '../api/generated';
 import type { DisplayList } from '../domain/list';
 import type { DisplayTagSummary } from '../domain/tag';
+import { createNewestFirstSorter } from './newestFirstSorter';
 import { selectCurrentUserSummary } from './profileSelectors';
-import {
-  applyEdits,
-  getListTagIds,
-  getSyncState,
-  listNewestFirst,
-  type ListRecord,
-} from './records';
+import { applyEdits, getListTagIds, getSyncState, type ListRecord } from './records';
 import type { RootState } from './storeTypes';
 import { selectOwnTag } from './tagSelectors';
 
@@ -56,7 +51,7 @@ function toOwnDisplayList(
 
 const selectSortedListRecords = createSelector(
   (state: RootState) => state.userData.lists,
-  lists => listNewestFirst(lists),
+  createNewestFirstSorter<ListRecord>(),
 );
 
 export const selectOwnLists = memoizeArraySelector(state =>

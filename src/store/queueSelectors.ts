@@ -58,7 +58,7 @@ export function selectNextRetryAtMs(state: RootState): number | null {
   return retryTimesMs.length > 0 ? Math.min(...retryTimesMs) : null;
 }
 
-/** True while a newly signed-in device waits for the first page of the user's records. */
+/** True while a newly signed-in device waits for the first batch of the user's records. */
 export function selectIsFirstPullPending(state: RootState): boolean {
   return (
     state.userData.pullCursor === null &&

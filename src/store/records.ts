@@ -126,18 +126,3 @@ export function getListTagIds(record: ListRecord): string[] {
   const unsentOrder = record.edits.find(edit => edit.values.tagIds)?.values.tagIds ?? [];
   return [...new Set([...unsentOrder.filter(tagId => tagIds.has(tagId)), ...tagIds])];
 }
-
-/** Omits the deleted records. UTC timestamps sort as strings, to the second. */
-export function listNewestFirst<RecordT extends TagRecord | ListRecord>(
-  records: Record<string, RecordT>,
-): RecordT[] {
-  return Object.values(records)
-    .filter(record => !record.isDeleted)
-    .sort(({ base: first }, { base: second }) => {
-      const isFirstNewer =
-        first.createdAt === second.createdAt
-          ? first.id > second.id
-          : first.createdAt > second.createdAt;
-      return isFirstNewer ? -1 : 1;
-    });
-}

@@ -2,9 +2,10 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { UserSummary } from '../api/generated';
 import { toDisplayPhoto, type UploadState } from '../domain/photo';
 import type { DisplayTag } from '../domain/tag';
+import { createNewestFirstSorter } from './newestFirstSorter';
 import { toLocalDisplayPhoto } from './photoFiles';
 import { selectCurrentUserSummary } from './profileSelectors';
-import { applyEdits, getSyncState, listNewestFirst, type TagRecord } from './records';
+import { applyEdits, getSyncState, type TagRecord } from './records';
 import type { RootState } from './storeTypes';
 
 /** Memoized for each record, so that a change of one tag renders only that tag's views again. */
@@ -41,7 +42,7 @@ function getUploadState(record: TagRecord, isUploading: boolean): UploadState {
 
 const selectSortedTagRecords = createSelector(
   (state: RootState) => state.userData.tags,
-  tags => listNewestFirst(tags),
+  createNewestFirstSorter<TagRecord>(),
 );
 
 export const selectOwnTags = createSelector(

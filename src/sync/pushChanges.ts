@@ -1,6 +1,6 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { selectUnsentRecords } from '../store/queueSelectors';
-import { sessionEnded } from '../store/sessionSlice';
+import { sessionEnded, sessionStarted } from '../store/sessionSlice';
 import { changeQueued, uploadEnded, uploadStarted } from '../store/syncStatusSlice';
 import { PRIORITY } from './operations/syncOperation';
 import { findNextOperation, type QueuedOperation } from './queuedOperations';
@@ -50,12 +50,10 @@ async function sendUpload(context: SyncContext, operation: QueuedOperation): Pro
   const abortController = new AbortController();
   const removeListener = context.dispatch(
     addListener({
-      matcher: isAnyOf(changeQueued, sessionEnded),
+      matcher: isAnyOf(changeQueued, sessionEnded, sessionStarted),
       effect(action) {
-        if (
-          sessionEnded.match(action) ||
-          findSendableOperation(context)?.priority === PRIORITY.revocation
-        ) {
+        const isSessionChange = !changeQueued.match(action);
+        if (isSessionChange || findSendableOperation(context)?.priority === PRIORITY.revocation) {
           abortController.abort();
         }
       },

@@ -6,7 +6,7 @@ import { selectFailedRecords } from '../store/queueSelectors';
 import { selectToken } from '../store/sessionSlice';
 import type { AppThunk } from '../store/storeTypes';
 import { syncCompleted, syncPostponed } from '../store/syncStatusSlice';
-import { pullPage } from './pullPage';
+import { pullBatch } from './pullBatch';
 import { hasOnlyUploadsLeft, pushChanges } from './pushChanges';
 import { hasIncompleteSavedTags, hasSavedTags, refreshSavedTags } from './refreshSavedTags';
 import { buildScheduledRetry } from './retrySchedule';
@@ -71,7 +71,7 @@ async function exchangeChanges(
 
 async function pullAllChanges(context: SyncContext, isRefreshDue: boolean): Promise<void> {
   const initialCursor = context.getState().userData.pullCursor;
-  while ((await pullPage(context)).hasMore) {
+  while ((await pullBatch(context)).hasMore) {
     // A long first pull must not delay the changes that the user makes meanwhile.
     await pushChanges(context);
   }

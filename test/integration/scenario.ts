@@ -1,9 +1,9 @@
 import type { DisplayTag } from '../../src/domain/tag';
-import { WEIGHTED_ENVIRONMENT_EVENTS } from './environmentEvents';
 import type { ReferenceModel } from './ReferenceModel';
 import type { SeededRandom } from './SeededRandom';
 import type { ServerAccount } from './ServerAccount';
 import type { SimulatedDevice } from './SimulatedDevice';
+import { WEIGHTED_ENVIRONMENT_EVENTS } from './environmentEvents';
 import { createList, createTag, WEIGHTED_USER_ACTIONS } from './userActions';
 
 const STEP_COUNT = 80;

@@ -5,12 +5,12 @@ import { selectThemeName } from '../../src/store/deviceSlice';
 import { selectOwnLists } from '../../src/store/listSelectors';
 import { selectUnsentRecords } from '../../src/store/queueSelectors';
 import { selectOwnTags } from '../../src/store/tagSelectors';
-import { INITIAL_CLOCK_SKEWS_MS } from './environmentEvents';
 import { type ModelList, type ModelRecord, ReferenceModel } from './ReferenceModel';
-import { runScenario } from './scenario';
 import { SeededRandom } from './SeededRandom';
 import { ServerAccount } from './ServerAccount';
 import { SimulatedDevice } from './SimulatedDevice';
+import { INITIAL_CLOCK_SKEWS_MS } from './environmentEvents';
+import { runScenario } from './scenario';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 10);

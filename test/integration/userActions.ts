@@ -10,8 +10,8 @@ import * as tagWrites from '../../src/sync/tagWrites';
 import { buildListFields } from '../factories/lists';
 import { buildTagFields } from '../factories/tags';
 import { ModelList, ModelTag } from './ReferenceModel';
-import type { Step, StepContext } from './scenario';
 import type { SeededRandom } from './SeededRandom';
+import type { Step, StepContext } from './scenario';
 
 // Few records make conflicts between the devices frequent.
 const MAX_DISPLAYED_TAG_COUNT = 4;

@@ -11,11 +11,14 @@ import { advanceTime, createSignedInDevice } from '../support/TestDevice';
 jest.useFakeTimers();
 
 /** Returns an API whose pull has `pageCount` pages of one tag each. */
-function createPagedApi(pageCount) {
+function createPagedApi(pageCount, { lostPageNumber = 0 } = {}) {
   const api = new FakeApi();
   const user = api.addUser();
   api.setResponse('GET /sync', ({ query }) => {
     const pageNumber = Number(query.cursor ?? 0) + 1;
+    if (pageNumber === lostPageNumber) {
+      api.dropNextResponse('GET /sync');
+    }
     return {
       tags: [buildTag({ ownerId: user.id })],
       lists: [],
@@ -35,6 +38,14 @@ test('the first pull reads every page', async () => {
   const { device } = await createSignedInDevice(api, user);
 
   expect(device.select(selectOwnTags)).toHaveLength(3);
+});
+
+test('the pages before a failed one are stored', async () => {
+  const { api, user } = createPagedApi(3, { lostPageNumber: 3 });
+
+  const { device } = await createSignedInDevice(api, user);
+
+  expect(device.select(selectOwnTags)).toHaveLength(2);
 });
 
 test('the pull resumes from the stored cursor after a restart', async () => {

@@ -6,18 +6,41 @@ import { measureClockOffset } from './serverClock';
 import { hasChanged, mergeServerList, mergeServerTag } from './serverRecords';
 import type { SyncContext } from './syncContext';
 
-/** Stores the next page of the server's changes, together with its cursor. */
-export async function pullPage({
+const MAX_BATCH_DURATION_MS = 3_000;
+
+/**
+ * Reads pages of the server's changes for a limited time, then stores them with their cursor. A
+ * commit for each page would make the map rebuild its cluster index many times in a first pull.
+ */
+export async function pullBatch({
   client,
   commit,
   getState,
 }: SyncContext): Promise<{ hasMore: boolean }> {
+  const startedAtMs = Date.now();
   const cursor = getState().userData.pullCursor ?? undefined;
-  const sentAtMs = Date.now();
-  const { data: page, headers } = await pullChanges({ client, query: { cursor } });
-  const clockChanges = measureClockOffset(getState().userData, sentAtMs, String(headers.date));
-  await commit(userData => ({ ...buildPageChanges(userData, page), ...clockChanges }));
-  return { hasMore: page.hasMore };
+  const { data: firstPage, headers } = await pullChanges({ client, query: { cursor } });
+  const clockChanges = measureClockOffset(getState().userData, startedAtMs, String(headers.date));
+  let batch = firstPage;
+  try {
+    while (batch.hasMore && Date.now() - startedAtMs < MAX_BATCH_DURATION_MS) {
+      const { data: page } = await pullChanges({ client, query: { cursor: batch.nextCursor } });
+      batch = concatenatePages(batch, page);
+    }
+  } finally {
+    await commit(userData => ({ ...buildPageChanges(userData, batch), ...clockChanges }));
+  }
+  return { hasMore: batch.hasMore };
+}
+
+function concatenatePages(earlierPage: ChangePage, laterPage: ChangePage): ChangePage {
+  return {
+    ...laterPage,
+    tags: [...earlierPage.tags, ...laterPage.tags],
+    lists: [...earlierPage.lists, ...laterPage.lists],
+    deletedTagIds: [...earlierPage.deletedTagIds, ...laterPage.deletedTagIds],
+    deletedListIds: [...earlierPage.deletedListIds, ...laterPage.deletedListIds],
+  };
 }
 
 function buildPageChanges(userData: UserData, page: ChangePage): UserDataChanges {
