@@ -11,8 +11,10 @@ export async function eraseAllUserData(
   { fileStorage, keyValueStorage }: StoreServices,
   userId: string,
 ): Promise<void> {
+  // Deleting many keys is not atomic, and a cursor must not outlive its records.
+  await writeUserData(keyValueStorage, userId, { pullCursor: null });
   const userKeys = await listKeysByPrefix(keyValueStorage, getUserKeyPrefix(userId));
-  await keyValueStorage.deleteValues([SESSION_USER_ID_KEY, ...userKeys]);
+  await keyValueStorage.deleteValues([...userKeys, SESSION_USER_ID_KEY]);
   await deleteUserPhotoFiles(fileStorage, userId).catch(logBackgroundError);
 }
 
