@@ -12,5 +12,6 @@ export interface KeyValueStorage {
   readValues(keys: string[]): Promise<Record<string, string | null>>;
   /** Writes all of `entries` or none of them. */
   writeValues(entries: Record<string, string>): Promise<void>;
+  /** Deletes in the order of `keys`. An interruption can leave the later ones. */
   deleteValues(keys: string[]): Promise<void>;
 }
