@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <link rel="icon" href="../icons/logo.svg" />
+    <link rel="icon" href="./logo.svg" />
     <title>Pinfolio preview</title>
   </head>
   <body>

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { createAppStore } from '../../src/store/createAppStore';
 import { startSession } from '../../src/store/sessionThunks';
+import { preventScrollingOfClippedViews } from './clippedViews';
 import { PhoneFrame } from './frame/PhoneFrame';
 import { SystemBars } from './frame/SystemBars';
 import { getLaunchOptions } from './launchOptions';
@@ -13,6 +14,7 @@ const MIN_FRAME_WINDOW_WIDTH = 760;
 const root = createRoot(document.getElementById('root') as HTMLElement);
 
 async function launchApp() {
+  preventScrollingOfClippedViews();
   const { session } = getLaunchOptions();
   if (session !== undefined) {
     await createAppStore(createPreviewServices()).dispatch(startSession(session));

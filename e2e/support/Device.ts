@@ -65,7 +65,10 @@ export class Device {
   }
 
   private locateMap() {
-    return this.page.locator('[data-viewport][data-interactive=true]').filter({ visible: true }).last();
+    return this.page
+      .locator('[data-viewport][data-interactive=true]')
+      .filter({ visible: true })
+      .last();
   }
 
   async getMapViewport(): Promise<Viewport> {

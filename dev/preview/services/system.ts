@@ -39,6 +39,6 @@ export const links: Links = {
 
 export const systemAppearance: SystemAppearance = {
   setColorScheme(colorScheme) {
-    document.documentElement.style.colorScheme = colorScheme ?? '';
+    document.documentElement.style.colorScheme = colorScheme;
   },
 };
