@@ -1,4 +1,6 @@
+import gc
 import os
+from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
@@ -14,3 +16,8 @@ from realtime.routing import websocket_application  # noqa: E402
 application = ProtocolTypeRouter(
     {"http": BodyLimitMiddleware(http_application), "websocket": websocket_application}
 )
+
+# A full garbage collection pauses a request for tens of milliseconds, mostly to traverse modules.
+# Loading the views now and freezing what exists excludes those objects from every collection.
+import_module("config.urls")
+gc.freeze()

@@ -9,8 +9,9 @@ from django.shortcuts import get_object_or_404
 from common.pagination import CreationCursor, Page, paginate_newest_first
 from friendships.visibility import Viewer
 from lists.models import Save, TagList
-from tags.models import Photo, Tag
-from tags.selectors import build_visible_tag_condition, get_visible_tags
+from tags.models import Photo, PhotoSize, Tag, build_photo_url
+from tags.representations import Representation, load_tag_representations
+from tags.selectors import build_visible_tag_condition
 
 LIST_PAGE_SIZE = 100
 SAVE_PAGE_SIZE = 500
@@ -33,14 +34,15 @@ class VisibleList:
 
 @dataclass(frozen=True)
 class VisibleListDetail(VisibleList):
-    tags: list[Tag]
+    tags: list[Representation]
 
 
 def load_list_detail(viewer: Viewer, list_id: UUID) -> VisibleListDetail:
     tag_list = get_object_or_404(TagList.objects.filter_visible_to(viewer), id=list_id)
     [visible_list] = load_visible_lists(viewer, [tag_list])
-    tags = get_visible_tags(viewer).filter(saves__tag_list=tag_list).order_by("saves__sort_index")
-    return VisibleListDetail(**vars(visible_list), tags=list(tags))
+    saved_tags = Tag.objects.filter_visible_to(viewer).filter(saves__tag_list=tag_list)
+    tags = load_tag_representations(saved_tags.order_by("saves__sort_index"))
+    return VisibleListDetail(**vars(visible_list), tags=tags)
 
 
 def load_list_page(
@@ -92,7 +94,11 @@ def load_visible_lists(viewer: Viewer, tag_lists: Sequence[TagList]) -> list[Vis
     for tag_list in tag_lists:
         visible_saves = [save for save in saves_by_list_id[tag_list.id] if save.is_visible]
         hidden_count = len(saves_by_list_id[tag_list.id]) - len(visible_saves)
-        photo_urls = (Photo(id=save.photo_id).feed_url for save in visible_saves if save.photo_id)
+        photo_urls = (
+            build_photo_url(save.photo_id, PhotoSize.FEED)
+            for save in visible_saves
+            if save.photo_id
+        )
         visible_lists.append(
             VisibleList(
                 tag_list=tag_list,

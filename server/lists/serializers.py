@@ -3,7 +3,7 @@ from rest_framework import serializers
 from accounts.models import Visibility
 from accounts.serializers import UserSummarySerializer
 from common.pagination import PageSerializer
-from tags.serializers import TagSerializer
+from tags.serializers import TagRepresentationsField, TagSerializer
 
 
 class TagListSerializer(serializers.Serializer):
@@ -24,7 +24,7 @@ class TagListSerializer(serializers.Serializer):
 
 
 class TagListDetailSerializer(TagListSerializer):
-    tags = TagSerializer(many=True)
+    tags = TagRepresentationsField()
 
 
 class TagListPageSerializer(PageSerializer):

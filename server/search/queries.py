@@ -1,15 +1,16 @@
-"""Turns a user's keywords into tsqueries over the vectors of `search.indexing`."""
+"""Turns a user's keywords into conditions on the vectors of `search.indexing`."""
 
-from collections.abc import Iterable
 from typing import NamedTuple
 
-from django.db.models import BooleanField, Func, OuterRef, Value
+from django.db.models import BooleanField, Func, OuterRef, Q, Value
 
+from search.models import SearchTerm
 from search.taxonomy import SYNONYMS_BY_WORD
 from search.tokenizing import tokenize_query
 from search.typos import find_corrections, get_edit_limit
 
 MIN_PREFIX_LENGTH = 4
+MAX_LISTED_COMPLETION_COUNT = 20
 
 
 class MatchesTsquery(Func):
@@ -41,31 +42,33 @@ def parse_keywords(text: str, *, is_fallback: bool = False) -> list[Keyword]:
     ]
 
 
-def build_ranked_tsqueries(keywords: list[Keyword]) -> list[str]:
-    """Return tsqueries that require all `keywords`, best first. Each includes the previous one.
+def build_match_conditions(keywords: list[Keyword]) -> list[Q]:
+    """Return conditions that require all `keywords`, best first. Each includes the previous one."""
+    tsqueries_by_rank = zip(*map(_build_ranked_tsqueries, keywords), strict=True)
+    # With one operator per keyword, the index skips ahead to the next match of the rarest.
+    return [Q(*map(MatchesTsquery, tsqueries)) for tsqueries in dict.fromkeys(tsqueries_by_rank)]
 
-    The ranks are: the words as typed; with prefixes and synonyms; with typos corrected.
-    """
-    exact_operands = [f"'{keyword.term}'" for keyword in keywords]
-    related_operands = [_build_alternatives(keyword, corrections=[]) for keyword in keywords]
-    corrected_operands = [
-        _build_alternatives(keyword, find_corrections(keyword.term, keyword.edit_limit))
-        for keyword in keywords
-    ]
-    tsqueries = (
-        " & ".join(f"({operand})" for operand in operands)
+
+def _build_ranked_tsqueries(keyword: Keyword) -> list[str]:
+    """Match `keyword` as typed, then with synonyms and completions, then with typos corrected."""
+    exact_operands = {keyword.term}
+    related_operands = _add_synonyms(exact_operands)
+    if keyword.is_prefix:
+        related_operands |= _find_prefix_operands(keyword.term)
+    corrections = find_corrections(keyword.term, keyword.edit_limit)
+    corrected_operands = related_operands | _add_synonyms(corrections)
+    return [
+        " | ".join(sorted(operands))
         for operands in (exact_operands, related_operands, corrected_operands)
-    )
-    return list(dict.fromkeys(tsqueries))
+    ]
 
 
-def _build_alternatives(keyword: Keyword, corrections: Iterable[str]) -> str:
-    words = {
-        synonym
-        for word in [keyword.term, *corrections]
-        for synonym in SYNONYMS_BY_WORD.get(word, [word])
-    }
-    return " | ".join(
-        f"'{word}':*" if keyword.is_prefix and word == keyword.term else f"'{word}'"
-        for word in sorted(words)
-    )
+def _add_synonyms(words: set[str]) -> set[str]:
+    return words.union(*(SYNONYMS_BY_WORD.get(word, ()) for word in words))
+
+
+def _find_prefix_operands(prefix: str) -> set[str]:
+    """Return one of two equivalent forms. The index cannot skip ahead within `prefix:*`."""
+    terms = SearchTerm.objects.filter(text__startswith=prefix).values_list("text", flat=True)
+    completions = list(terms[: MAX_LISTED_COMPLETION_COUNT + 1])
+    return {f"{prefix}:*"} if len(completions) > MAX_LISTED_COMPLETION_COUNT else set(completions)

@@ -8,14 +8,14 @@ from friendships.visibility import load_viewer
 from lists.models import TagList
 from lists.selectors import VisibleList, load_visible_lists
 from tags.models import Tag
-from tags.selectors import prefetch_tag_details
+from tags.representations import Representation, load_tag_representations
 
 PAGE_SIZE = 500
 
 
 @dataclass(frozen=True)
 class ChangePage:
-    tags: list[Tag]
+    tags: list[Representation]
     lists: list[VisibleList]
     deleted_tag_ids: list[UUID]
     deleted_list_ids: list[UUID]
@@ -33,11 +33,11 @@ def load_changes(*, owner: User, cursor: int) -> ChangePage:
     """
     last_version = _find_last_page_version(owner, cursor)
     is_in_page = Q(owner=owner, sync_version__gt=cursor, sync_version__lte=last_version)
-    tags = prefetch_tag_details(Tag.objects.filter(is_in_page))
+    tags = Tag.objects.filter(is_in_page)
     tag_lists = TagList.objects.filter(is_in_page).select_related("owner")
     deleted_ids = Tombstone.objects.filter(is_in_page).values_list("record_id", flat=True)
     return ChangePage(
-        tags=list(tags.order_by("sync_version")),
+        tags=load_tag_representations(tags.order_by("sync_version")),
         lists=load_visible_lists(load_viewer(owner.id), list(tag_lists.order_by("sync_version"))),
         deleted_tag_ids=list(deleted_ids.filter(record_type=RecordType.TAG)),
         deleted_list_ids=list(deleted_ids.filter(record_type=RecordType.LIST)),

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from accounts.serializers import CurrentUserSerializer
 from lists.serializers import TagListSerializer
-from tags.serializers import TagSerializer
+from tags.serializers import TagRepresentationsField
 
 
 class PullQuerySerializer(serializers.Serializer):
@@ -12,7 +12,7 @@ class PullQuerySerializer(serializers.Serializer):
 
 
 class ChangePageSerializer(serializers.Serializer):
-    tags = TagSerializer(many=True)
+    tags = TagRepresentationsField()
     lists = TagListSerializer(many=True)
     deleted_tag_ids = serializers.ListField(child=serializers.UUIDField())
     deleted_list_ids = serializers.ListField(child=serializers.UUIDField())

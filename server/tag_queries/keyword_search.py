@@ -2,13 +2,15 @@
 
 from uuid import UUID
 
-from django.db.models import Case, QuerySet, When
+from django.db.models import Case, Q, QuerySet, When
 
 from common.geometry import Bbox
+from common.lookups import IdIn
 from common.pagination import Page
-from search.queries import Keyword, MatchesTsquery, build_ranked_tsqueries, parse_keywords
+from search.queries import Keyword, build_match_conditions, parse_keywords
+from tag_queries.first_rows import fetch_first_rows
 from tag_queries.scope import TagScope
-from tag_queries.spatial import build_bbox_condition
+from tag_queries.spatial import build_bbox_condition, build_cell_condition
 from tags.models import Tag
 
 SEARCH_PAGE_SIZE = 50
@@ -34,29 +36,34 @@ def find_search_page(scope: TagScope, text: str, bbox: Bbox, offset: int) -> Pag
 def _find_matching_tag_ids(
     scope: TagScope, keywords: list[Keyword], bbox: Bbox, limit: int
 ) -> list[UUID]:
-    tsqueries = build_ranked_tsqueries(keywords)
+    match_conditions = build_match_conditions(keywords)
     is_in_view = build_bbox_condition(bbox)
-    tag_ids = _sort_matches(scope.select_own_and_friend_tags().filter(is_in_view), tsqueries, limit)
-    stranger_tags = scope.select_stranger_tags().filter(is_in_view)
-    return tag_ids + _collect_matches_by_rank(stranger_tags, tsqueries, limit - len(tag_ids))
+    own_and_friend_tags = scope.select_own_and_friend_tags().filter(is_in_view)
+    tag_ids = _sort_matches(own_and_friend_tags, match_conditions, limit)
+    stranger_tags = scope.select_stranger_tags().filter(is_in_view, build_cell_condition(bbox))
+    return tag_ids + _collect_matches_by_rank(stranger_tags, match_conditions, limit - len(tag_ids))
 
 
-def _sort_matches(tags: QuerySet[Tag], tsqueries: list[str], limit: int) -> list[UUID]:
+def _sort_matches(tags: QuerySet[Tag], match_conditions: list[Q], limit: int) -> list[UUID]:
     """Rank every match in one query, which suits the tags of a few hundred owners."""
     match_rank = Case(
-        *(When(MatchesTsquery(tsquery), then=rank) for rank, tsquery in enumerate(tsqueries))
+        *(When(condition, then=rank) for rank, condition in enumerate(match_conditions))
     )
-    matches = tags.filter(MatchesTsquery(tsqueries[-1])).order_by(match_rank, "-base_score", "id")
-    return list(matches.values_list("id", flat=True)[:limit])
+    # Filtering by rank keeps the planner off the word index, which lists every user's matches.
+    matches = tags.alias(match_rank=match_rank).filter(match_rank__isnull=False)
+    return list(
+        matches.order_by("match_rank", "-base_score", "id").values_list("id", flat=True)[:limit]
+    )
 
 
-def _collect_matches_by_rank(tags: QuerySet[Tag], tsqueries: list[str], limit: int) -> list[UUID]:
+def _collect_matches_by_rank(
+    tags: QuerySet[Tag], match_conditions: list[Q], limit: int
+) -> list[UUID]:
     """Query one rank at a time, so that the score index can end a common word's scan early."""
     tag_ids: list[UUID] = []
-    for tsquery in tsqueries:
+    for condition in match_conditions:
         if len(tag_ids) == limit:
             break
-        matches = tags.filter(MatchesTsquery(tsquery)).exclude(id__in=tag_ids)
-        sorted_ids = matches.order_by("-base_score", "id").values_list("id", flat=True)
-        tag_ids = [*tag_ids, *sorted_ids[: limit - len(tag_ids)]]
+        matches = tags.filter(condition).exclude(IdIn("id", tag_ids)).order_by("-base_score", "id")
+        tag_ids += fetch_first_rows(matches.values_list("id", flat=True), limit - len(tag_ids))
     return tag_ids

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
-from common.geometry import Coordinates
-from tag_queries.spatial import DistanceMeters, build_circle_condition
+from common.geometry import Coordinates, build_circle_bbox
+from tag_queries.spatial import DistanceMeters, build_overlap_condition
 from tags.models import Tag
 
 NEAR_PAGE_SIZE = 50
@@ -30,7 +30,7 @@ class NearCursor(NamedTuple):
 
 class NearPage(NamedTuple):
     tag_ids: list[UUID]
-    next_cursor: NearCursor | None
+    next_cursor: str | None
     radius_meters: int
 
 
@@ -59,12 +59,15 @@ def _find_page_in_radius(
         *(radius for radius in probe_radii if radius < radius_meters),
         radius_meters,
     ]:
-        tags_in_circle = sorted_tags.filter(build_circle_condition(center, scan_radius))
+        tags_in_circle = sorted_tags.filter(
+            build_overlap_condition(build_circle_bbox(center, scan_radius)),
+            distance__lte=scan_radius,
+        )
         rows = list(tags_in_circle.values_list("distance", "id")[: NEAR_PAGE_SIZE + 1])
         has_next_page = len(rows) > NEAR_PAGE_SIZE
         if has_next_page:
             break
 
     page_rows = rows[:NEAR_PAGE_SIZE]
-    next_cursor = NearCursor(radius_meters, *page_rows[-1]) if has_next_page else None
+    next_cursor = str(NearCursor(radius_meters, *page_rows[-1])) if has_next_page else None
     return NearPage([tag_id for _distance, tag_id in page_rows], next_cursor, radius_meters)

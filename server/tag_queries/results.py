@@ -1,33 +1,25 @@
-"""Loads the tags that a read selected.
+"""Loads the tags whose ids a read selected.
 
-Both functions check visibility again, because a tag can change after its id was selected.
+Visibility is checked again, because a tag can change after its id was selected.
 """
 
-from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, Subquery
-
+from common.lookups import IdIn
 from friendships.visibility import Viewer
-from tags.models import Photo, Tag
-from tags.selectors import get_visible_tags
-from tags.serializers import TagCardFieldsSerializer
-
-_CARD_FIELD_NAMES = list(TagCardFieldsSerializer().fields)
+from tags.models import Tag
+from tags.representations import Representation, load_pin_representations, load_tag_representations
 
 
-def load_tags(viewer: Viewer, tag_ids: list[UUID]) -> list[Tag]:
-    """Load what TagSerializer reads, in the order of `tag_ids`."""
-    tags_by_id = get_visible_tags(viewer).in_bulk(tag_ids)
+def load_pins(viewer: Viewer, tag_ids: list[UUID]) -> list[Representation]:
+    return load_pin_representations(
+        Tag.objects.filter_visible_to(viewer).filter(IdIn("id", tag_ids))
+    )
+
+
+def load_tags(viewer: Viewer, tag_ids: list[UUID]) -> list[Representation]:
+    tags = load_tag_representations(
+        Tag.objects.filter_visible_to(viewer).filter(IdIn("id", tag_ids))
+    )
+    tags_by_id = {tag["id"]: tag for tag in tags}
     return [tags_by_id[tag_id] for tag_id in tag_ids if tag_id in tags_by_id]
-
-
-def load_pins(viewer: Viewer, tag_ids: list[UUID]) -> list[dict[str, Any]]:
-    """Load what TagPinSerializer reads."""
-    first_photo_id = Subquery(Photo.objects.filter(tag_id=OuterRef("id")).values("id")[:1])
-    tags = Tag.objects.filter_visible_to(viewer).filter(id__in=tag_ids)
-    pins = list(tags.values(*_CARD_FIELD_NAMES, photo_id=first_photo_id))
-    for pin in pins:
-        photo_id = pin.pop("photo_id")
-        pin["thumbnail_url"] = Photo(id=photo_id).thumbnail_url if photo_id else None
-    return pins

@@ -3,6 +3,8 @@ from dataclasses import dataclass, field, replace
 from django.db import models
 from django.db.models import QuerySet
 
+from accounts.models import Visibility
+from common.lookups import IdIn
 from friendships.visibility import Viewer
 from tags.models import Tag
 
@@ -41,17 +43,28 @@ class TagScope:
     def select_friend_tags(self) -> QuerySet[Tag]:
         if self.owner_scope == OwnerScope.MINE:
             return Tag.objects.none()
-        return self._select_tags_visible_to(self.viewer).filter(owner_id__in=self.viewer.friend_ids)
+        return self._select_tags_visible_to(self.viewer).filter(
+            IdIn("owner_id", self.viewer.friend_ids)
+        )
 
     def select_own_and_friend_tags(self) -> QuerySet[Tag]:
-        return self.select_all_tags().filter(owner_id__in=[self.viewer.id, *self.viewer.friend_ids])
+        return self.select_all_tags().filter(
+            IdIn("owner_id", [self.viewer.id, *self.viewer.friend_ids])
+        )
+
+    def select_public_tags(self) -> QuerySet[Tag]:
+        scope = self
+        if self.owner_scope != OwnerScope.FRIENDS:
+            # No friendship is needed to read these tags, and a shorter statement is faster.
+            scope = replace(self, viewer=replace(self.viewer, friend_ids=[]))
+        return scope.select_all_tags().filter(visibility=Visibility.PUBLIC)
 
     def select_stranger_tags(self) -> QuerySet[Tag]:
         if self.owner_scope not in (None, OwnerScope.OTHERS):
             return Tag.objects.none()
-        # Friendships decide nothing about these tags, and a shorter statement is planned faster.
-        tags = self._select_tags_visible_to(replace(self.viewer, friend_ids=[]))
-        return tags.exclude(owner_id__in=[self.viewer.id, *self.viewer.friend_ids])
+        return self.select_public_tags().exclude(
+            IdIn("owner_id", [self.viewer.id, *self.viewer.friend_ids])
+        )
 
     def _select_tags_visible_to(self, viewer: Viewer) -> QuerySet[Tag]:
         return Tag.objects.filter_visible_to(viewer).filter(**self.field_filters)

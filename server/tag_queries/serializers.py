@@ -1,11 +1,7 @@
 from rest_framework import serializers
 
 from common.pagination import PageSerializer
-from tags.serializers import TagCardFieldsSerializer, TagSerializer
-
-
-class TagPinSerializer(TagCardFieldsSerializer):
-    thumbnail_url = serializers.CharField(allow_null=True)
+from tags.serializers import TagPinSerializer, TagSerializer
 
 
 class TagPinPageSerializer(PageSerializer):

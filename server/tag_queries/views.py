@@ -44,7 +44,7 @@ class TagCollectionView(TagCreateView):
             "next_cursor": None,
             "is_truncated": selection.is_truncated,
         }
-        return Response(TagPinPageSerializer(body).data)
+        return Response(body)
 
 
 class NearTagsView(APIView):
@@ -62,7 +62,7 @@ class NearTagsView(APIView):
             "next_cursor": page.next_cursor,
             "radius_meters": page.radius_meters,
         }
-        return Response(NearTagPageSerializer(body).data)
+        return Response(body)
 
 
 class PopularTagsView(APIView):
@@ -73,7 +73,7 @@ class PopularTagsView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         query, scope = _parse_query(request, ViewportQuerySerializer)
-        tag_ids = find_popular_tag_ids(scope.select_all_tags(), query["bbox"])
+        tag_ids = find_popular_tag_ids(scope, query["bbox"])
         return _build_page_response(scope, Page(tag_ids, next_cursor=None))
 
 
@@ -121,4 +121,4 @@ def _parse_query(
 
 def _build_page_response(scope: TagScope, page: Page[UUID]) -> Response:
     tags = load_tags(scope.viewer, page.results)
-    return Response(TagPageSerializer(Page(tags, page.next_cursor)).data)
+    return Response({"results": tags, "next_cursor": page.next_cursor})

@@ -7,11 +7,12 @@ from django.contrib.postgres.indexes import GinIndex, GistIndex
 from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.db.models import F, Q
-from django.db.models.functions import Coalesce
+from django.db.models.functions import Cast, Coalesce, Floor
 from django.utils import timezone
 
-from accounts.models import User
+from accounts.models import User, Visibility
 from common.geometry import WGS84_SRID
+from common.grid import compute_cell_id, compute_cell_size_degrees
 from friendships.shared_records import SharedRecord
 
 MAX_TITLE_LENGTH = 80
@@ -20,6 +21,8 @@ MAX_NOTE_LENGTH = 1000
 MAX_LABEL_LENGTH = 24
 MAX_LABEL_COUNT = 10
 MAX_PHOTO_COUNT = 5
+# The grid levels of `Tag.cell_ids`, whose cells are from 2,500 km to 2.4 km wide.
+CELL_LEVELS = (4, 6, 8, 10, 12, 14)
 
 
 class Category(models.TextChoices):
@@ -31,6 +34,12 @@ class Category(models.TextChoices):
 class VisitStatus(models.TextChoices):
     VISITED = "visited"
     PLANNED = "planned"
+
+
+def _build_cell_id_expression(level: int) -> Cast:
+    cell_size = compute_cell_size_degrees(level)
+    cell_id = compute_cell_id(level, Floor(F("lng") / cell_size), Floor(F("lat") / cell_size))
+    return Cast(cell_id, models.IntegerField())
 
 
 class Tag(SharedRecord):
@@ -54,6 +63,14 @@ class Tag(SharedRecord):
             "lng", "lat", WGS84_SRID, function="ST_Point", output_field=PointField(srid=WGS84_SRID)
         ),
         output_field=PointField(srid=WGS84_SRID, spatial_index=False),
+        db_persist=True,
+    )
+    # The grid cell that contains the tag, at each of CELL_LEVELS.
+    cell_ids = models.GeneratedField(
+        expression=models.Func(
+            *map(_build_cell_id_expression, CELL_LEVELS), template="ARRAY[%(expressions)s]"
+        ),
+        output_field=ArrayField(models.IntegerField()),
         db_persist=True,
     )
     # The popularity score before the freshness weight.
@@ -84,16 +101,22 @@ class Tag(SharedRecord):
         indexes = [
             *SharedRecord.Meta.indexes,
             GistIndex(name="tag_location", fields=["location"]),
-            GinIndex(name="tag_search", fields=["search_vector"], fastupdate=False),
+            GinIndex(name="tag_search", fields=["search_vector", "cell_ids"], fastupdate=False),
+            # With lat and lng as key columns, an ordered scan tests a bbox without reading rows.
             models.Index(
                 name="tag_owner_created",
-                fields=["owner", "-created_at", "-id"],
-                include=["visibility", "is_hidden_by_staff", "location"],
+                fields=["owner", "-created_at", "-id", "lat", "lng"],
+                include=["visibility", "is_hidden_by_staff"],
             ),
             models.Index(
-                name="tag_score",
-                fields=["-base_score", "id"],
-                include=["location", "updated_at", "owner", "visibility", "is_hidden_by_staff"],
+                name="tag_public_created",
+                fields=["-created_at", "-id", "lat", "lng"],
+                condition=Q(visibility=Visibility.PUBLIC),
+            ),
+            models.Index(
+                name="tag_public_score",
+                fields=["-base_score", "id", "lat", "lng"],
+                condition=Q(visibility=Visibility.PUBLIC),
             ),
         ]
 
@@ -105,6 +128,10 @@ class PhotoSize(models.TextChoices):
     FULL = "full"
     FEED = "feed"
     THUMBNAIL = "thumbnail"
+
+
+def build_photo_url(photo_id: uuid.UUID, size: PhotoSize) -> str:
+    return f"/photos/{photo_id}/{size}"
 
 
 def get_photo_directory(owner_id: uuid.UUID) -> str:
@@ -133,15 +160,15 @@ class Photo(models.Model):
 
     @property
     def url(self) -> str:
-        return f"/photos/{self.id}/{PhotoSize.FULL}"
+        return build_photo_url(self.id, PhotoSize.FULL)
 
     @property
     def feed_url(self) -> str:
-        return f"/photos/{self.id}/{PhotoSize.FEED}"
+        return build_photo_url(self.id, PhotoSize.FEED)
 
     @property
     def thumbnail_url(self) -> str:
-        return f"/photos/{self.id}/{PhotoSize.THUMBNAIL}"
+        return build_photo_url(self.id, PhotoSize.THUMBNAIL)
 
     def get_file_path(self, size: str) -> str:
         return f"{get_photo_directory(self.owner_id)}/{self.file_id}-{size}.jpg"

@@ -1,5 +1,8 @@
 """Response serializers. They declare no limits, so the app accepts whatever the server stored."""
 
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from accounts.models import Visibility
@@ -42,3 +45,15 @@ class TagSerializer(TagCardFieldsSerializer):
     photos = PhotoSerializer(many=True)
     created_at = serializers.DateTimeField()
     updated_at = serializers.DateTimeField()
+
+
+class TagPinSerializer(TagCardFieldsSerializer):
+    thumbnail_url = serializers.CharField(allow_null=True)
+
+
+@extend_schema_field(TagSerializer(many=True))
+class TagRepresentationsField(serializers.Field):
+    """Passes the result of `load_tag_representations` through unchanged."""
+
+    def to_representation(self, value: list[dict[str, Any]]) -> list[dict[str, Any]]:
+        return value

@@ -11,10 +11,10 @@ from rest_framework.views import APIView
 from accounts.authentication import AuthenticatedRequest
 from common.images import JPEG_RESPONSES, build_jpeg_response
 from friendships.visibility import load_viewer
-from tags.models import PhotoSize
+from tags.models import PhotoSize, Tag
 from tags.photos import create_photo, delete_photo
 from tags.request_serializers import PhotoUploadSerializer, TagCreateSerializer, TagUpdateSerializer
-from tags.selectors import get_visible_photos, get_visible_tags
+from tags.selectors import get_visible_photos
 from tags.serializers import PhotoSerializer, TagSerializer
 from tags.services import create_tag, delete_tag, update_tag
 
@@ -33,7 +33,8 @@ class TagCreateView(APIView):
 class TagDetailView(APIView):
     @extend_schema(operation_id="getTag", responses=TagSerializer)
     def get(self, request: AuthenticatedRequest, tag_id: UUID) -> Response:
-        tag = get_object_or_404(get_visible_tags(load_viewer(request.user.id)), id=tag_id)
+        visible_tags = Tag.objects.filter_visible_to(load_viewer(request.user.id))
+        tag = get_object_or_404(visible_tags.select_related("owner"), id=tag_id)
         return Response(TagSerializer(tag).data)
 
     @extend_schema(operation_id="updateTag", request=TagUpdateSerializer, responses=TagSerializer)

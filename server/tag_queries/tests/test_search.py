@@ -3,6 +3,7 @@ import pytest
 from accounts.models import Visibility
 from accounts.tests.factories import UserFactory
 from search.indexing import build_search_vector
+from search.queries import MAX_LISTED_COMPLETION_COUNT
 from tag_queries.keyword_search import SEARCH_PAGE_SIZE
 from tag_queries.tests.helpers import (
     MILAN_POSITION,
@@ -84,6 +85,13 @@ class TestMatching:
         )
 
         assert search_titles(user_client, text) == ["Layla"]
+
+    def test_prefix_finds_every_one_of_many_completions(self, user_client):
+        titles = {f"Milano{index}" for index in range(MAX_LISTED_COMPLETION_COUNT + 2)}
+        for title in titles:
+            create_public_tag(title=title)
+
+        assert set(search_titles(user_client, "mila")) == titles
 
     def test_created_tag_is_searchable_with_a_typo_at_once(self, user_client):
         user_client.post("/tags", {"title": "Marchesi", **MILAN_POSITION})
