@@ -18,7 +18,9 @@ from tags.models import Photo, PhotoSize, Tag, build_photo_url
 from tags.serializers import PhotoSerializer, TagCardFieldsSerializer, TagSerializer
 
 _CARD_FIELD_NAMES = list(TagCardFieldsSerializer().fields)
-_TAG_FIELD_NAMES = [name for name, field in TagSerializer().fields.items() if not isinstance(field, BaseSerializer)]
+_TAG_FIELD_NAMES = [
+    name for name, field in TagSerializer().fields.items() if not isinstance(field, BaseSerializer)
+]
 _OWNER_FIELD_NAMES = list(UserSummarySerializer().fields)
 _PHOTO_FIELD_NAMES = list(PhotoSerializer().fields)
 
