@@ -2,9 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
 from functools import reduce
 from operator import or_
+from typing import NamedTuple
 
 from django.db.models import Q
 
@@ -16,8 +16,7 @@ MAX_QUALIFIER_COUNT = 3
 MAX_INEXACT_QUALIFIER_WORD_COUNT = 2
 
 
-@dataclass(frozen=True)
-class Interpretation:
+class Interpretation(NamedTuple):
     """One way to read a query. `scope` is the condition on PlaceName that its qualifiers set."""
 
     name_key: str

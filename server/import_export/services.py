@@ -1,4 +1,5 @@
 import logging
+from urllib.parse import unquote
 from uuid import UUID
 
 from django.core.files.uploadedfile import UploadedFile
@@ -22,7 +23,8 @@ def preview_import(*, owner: User, file: UploadedFile) -> Import:
     """Parse `file` and store what a confirmation will write."""
     if (file.size or 0) > MAX_FILE_BYTES:
         raise FileTooLargeError
-    file_name = clean_text(file.name or "")
+    # React Native percent-encodes the file name of a multipart part.
+    file_name = clean_text(unquote(file.name or ""))
     try:
         # Closing an upload deletes its temporary file.
         with file:

@@ -1,7 +1,8 @@
 import pytest
 
 from common.geometry import Coordinates
-from geocoding.forward import MAX_CANDIDATE_COUNT, search_places
+from geocoding.candidates import MAX_CANDIDATE_COUNT
+from geocoding.forward import search_places
 from geocoding.models import Place
 from geocoding.tests.factories import create_place, create_sample_places
 
@@ -94,6 +95,19 @@ def test_code_alone_matches_only_in_capitals(query, expected_labels):
 @pytest.mark.parametrize("query", ["Texas state", "the state of Texas", "State of Texas, US"])
 def test_administrative_title_is_ignored(query):
     assert find_labels(query) == ["Texas, United States"]
+
+
+def test_typo_of_a_city_ranks_before_the_prefix_of_a_village(italy):
+    create_place("Milnano", (44, 11), parent=italy, population=500)
+
+    assert find_labels("Milna") == ["Milan, Lombardy, Italy", "Milnano, Italy"]
+
+
+def test_place_with_more_translations_ranks_before_one_of_similar_size(italy):
+    create_place("Siena", (48, 2), parent=Place.objects.get(name="France"), population=52_000)
+    create_place("Siena", (43, 11), parent=italy, population=50_000, alternate_names=["Sienne"])
+
+    assert find_labels("Siena") == ["Siena, Italy", "Siena, France"]
 
 
 def test_nearby_village_is_found_among_many_larger_places(italy):

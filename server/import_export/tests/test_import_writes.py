@@ -69,6 +69,12 @@ def test_empty_name_becomes_dropped_pin(user):
     assert Tag.objects.get().title == "Dropped pin"
 
 
+def test_percent_encoded_file_name_gives_a_readable_list_name(user):
+    import_file(user, build_csv(1), "Caf%C3%A9s%20in%20Milan.csv")
+
+    assert TagList.objects.get().name == "Cafés in Milan"
+
+
 def test_want_to_go_list_marks_its_tags_as_planned(user):
     import_file(user, build_csv(1), "Want to go.csv")
 
