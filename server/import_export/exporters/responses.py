@@ -1,7 +1,8 @@
 from collections.abc import AsyncIterator, Callable, Iterator
 from typing import NamedTuple
 
-from channels.db import database_sync_to_async
+from asgiref.sync import sync_to_async
+from django.db import connection
 from django.http import StreamingHttpResponse
 from django.utils import timezone
 
@@ -42,12 +43,8 @@ def build_export_response(*, owner: User, format_name: str) -> StreamingHttpResp
 
 
 async def _iterate_asynchronously(chunks: Iterator[bytes]) -> AsyncIterator[bytes]:
-    """Under ASGI, Django reads a synchronous iterator to its end before it sends anything.
-
-    `database_sync_to_async` also returns the connection to the pool after each block, so a slow
-    download does not hold one.
-    """
-    while block := await database_sync_to_async(_read_block)(chunks):
+    """Under ASGI, Django reads a synchronous iterator to its end before it sends anything."""
+    while block := await sync_to_async(_read_block)(chunks):
         yield block
 
 
@@ -57,4 +54,7 @@ def _read_block(chunks: Iterator[bytes]) -> bytes:
         block += chunk
         if len(block) >= MIN_BLOCK_BYTES:
             break
+    # Return the connection to the pool, so that slow downloads cannot exhaust it.
+    if not connection.in_atomic_block:
+        connection.close()
     return bytes(block)

@@ -6,14 +6,12 @@ from zipfile import ZipFile
 import pytest
 from asgiref.sync import async_to_sync
 from django.core.files.storage import default_storage
+from django.db import connection
 
 from import_export.exporters.responses import EXPORT_FORMATS
 from lists.tests.factories import SaveFactory, TagListFactory
 from tags.models import PhotoSize
 from tags.tests.factories import PhotoFactory, TagFactory
-
-# The stream closes its database connection between blocks, which a test transaction forbids.
-pytestmark = pytest.mark.django_db(transaction=True)
 
 
 @async_to_sync
@@ -88,6 +86,13 @@ def test_archive_is_sent_in_blocks_by_an_asynchronous_iterator(user, user_client
 
     assert response.is_async
     assert len(read_blocks(response)) > 5
+
+
+@pytest.mark.django_db(transaction=True)
+def test_download_releases_its_database_connection(user_client):
+    download_export(user_client, "geojson")
+
+    assert connection.connection is None
 
 
 @pytest.mark.parametrize(("visibility", "is_expected"), [("public", True), ("private", False)])
