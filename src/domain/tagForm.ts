@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { Visibility } from '../api/generated';
 import { zCategory, zVisibility, zVisitStatus } from '../api/generated/zod.gen';
-import type { Coordinates } from './geometry';
 import { displayPhotoSchema } from './photo';
 import type { TagFields, TagInput } from './tag';
 import { countCharacters, normalizeText } from './text';

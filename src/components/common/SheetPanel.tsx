@@ -38,6 +38,8 @@ export function SheetPanel({ onClose, title, footer, children }: SheetPanelProps
   const [scrollFrame, setScrollFrame] = useState({ y: 0, height: 0 });
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = contentHeight > scrollFrame.height + 1;
+  useAnnouncement(title);
+
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '../../styles/ThemeProvider';
 import type { ColorToken } from '../../styles/colors';
 
@@ -11,14 +11,10 @@ interface SpinnerProps {
 
 export function Spinner({ color = 'accentFg', size = 'small', label }: SpinnerProps) {
   const { colors } = useTheme();
+  // ActivityIndicator does not translate aria-* props for the native view.
   return (
-    <ActivityIndicator
-      accessible
-      aria-hidden={label === undefined}
-      aria-label={label}
-      color={colors[color]}
-      role="progressbar"
-      size={size}
-    />
+    <View accessible aria-hidden={label === undefined} aria-label={label} role="progressbar">
+      <ActivityIndicator color={colors[color]} size={size} />
+    </View>
   );
 }

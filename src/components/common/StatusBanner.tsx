@@ -19,6 +19,8 @@ interface StatusBannerProps {
   message?: string;
   action?: { label: string; onPress: () => void };
   onPress?: () => void;
+  /** Puts the action below the text, as large text always does. */
+  isStacked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,12 +31,13 @@ export function StatusBanner({
   message,
   action,
   onPress,
+  isStacked = false,
   style,
 }: StatusBannerProps) {
   const { colors } = useTheme();
   const styles = useThemedStyles(buildStyles);
-  const isLargeText = useIsLargeText();
-  const summaryStyle = [styles.summary, !isLargeText && styles.inlineSummary];
+  const isInline = !useIsLargeText() && !isStacked;
+  const summaryStyle = [styles.summary, isInline && styles.inlineSummary];
   useAnnouncement(title);
 
   const summary = (
@@ -56,7 +59,7 @@ export function StatusBanner({
       role="alert"
       style={[
         styles.banner,
-        !isLargeText && styles.inlineBanner,
+        isInline && styles.inlineBanner,
         { backgroundColor: colors[`${hue}Bg`] },
         style,
       ]}
@@ -78,7 +81,11 @@ export function StatusBanner({
           aria-label={action.label}
           hitSlop={getHitSlop(ACTION_HEIGHT)}
           onPress={() => action.onPress()}
-          style={[styles.action, { backgroundColor: colors[`${hue}Fg`] }]}
+          style={[
+            styles.action,
+            !isInline && styles.stackedAction,
+            { backgroundColor: colors[`${hue}Fg`] },
+          ]}
         >
           <ThemedText color="fgInverse" variant="controlSmall">
             {action.label}
@@ -101,6 +108,11 @@ const buildStyles = ({ radii, spacing }: Theme) =>
     inlineBanner: { alignItems: 'center', flexDirection: 'row' },
     summary: { alignItems: 'center', flexDirection: 'row', gap: 10, minHeight: 44 },
     inlineSummary: { flex: 1 },
+    stackedAction: {
+      alignSelf: 'flex-start',
+      marginBottom: spacing.space8,
+      marginLeft: spacing.space32,
+    },
     text: { flex: 1, paddingVertical: 3 },
     action: {
       alignItems: 'center',

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRelativeTime } from '../../domain/formatting';
 import type { DisplayTag } from '../../domain/tag';
 import { useDistanceMeters } from '../../hooks/useDistanceMeters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsTagSaved } from '../../store/listSelectors';
 import { selectCurrentUserId } from '../../store/profileSelectors';
@@ -37,6 +37,7 @@ export const TagFeedCard = memo(function TagFeedCardContent({ tag }: TagFeedCard
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
   const distanceMeters = useDistanceMeters(tag);
+  const creationTime = useRelativeTime(tag.createdAt);
   const openSaveToList = useSaveToList();
   const isOwnTag = useAppSelector(selectCurrentUserId) === tag.ownerId;
   const isSaved = useAppSelector(state => selectIsTagSaved(state, tag.id));
@@ -45,12 +46,7 @@ export const TagFeedCard = memo(function TagFeedCardContent({ tag }: TagFeedCard
     <View style={styles.card}>
       <View style={styles.header}>
         <TagOwnerRow
-          caption={
-            <VisibilityCaption
-              prefix={formatRelativeTime(tag.createdAt)}
-              visibility={tag.visibility}
-            />
-          }
+          caption={<VisibilityCaption prefix={creationTime} visibility={tag.visibility} />}
           isCurrentUser={isOwnTag}
           owner={tag.owner}
         />
@@ -122,11 +118,11 @@ const buildStyles = ({ spacing }: Theme) =>
     title: { flexShrink: 1 },
     menu: { marginRight: -10 },
     bookmark: {
-      bottom: 0,
+      bottom: 2,
       justifyContent: 'flex-end',
       position: 'absolute',
       right: spacing.space16,
     },
     rating: { paddingVertical: 3 },
-    metadata: { gap: spacing.space8, marginRight: 56, marginTop: 2 },
+    metadata: { gap: spacing.space8, marginRight: 56, marginTop: 2, minHeight: 28 },
   });

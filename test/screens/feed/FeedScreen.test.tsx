@@ -81,6 +81,22 @@ test('Public nearby asks for the location when the permission is denied', async 
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 
+test('an own tag that is deleted offline leaves Public nearby at once', async () => {
+  const services = createFakeServices();
+  const user = services.api.addUser();
+  const tag = services.api.addTag(user, { visibility: 'public' });
+  services.api.setResponse('GET /tags/feed', { results: [tag], nextCursor: null });
+  await renderApp({ services, user });
+  await selectSegment('Public nearby');
+  await pressControl('More options');
+  services.api.isReachable = false;
+
+  await pressControl('Delete', 'menuitem');
+  await pressControl('Delete');
+
+  expect(screen.getByText('No public tags nearby')).toBeOnTheScreen();
+});
+
 test('reaching the end loads the next page', async () => {
   const { services } = await renderApp();
   services.api.setResponse('GET /tags/feed', ({ query }: FakeRequest) =>

@@ -37,6 +37,18 @@ test('a restart reopens the draft with its text and photos', async () => {
   expect(screen.getByLabelText('Photo 1')).toBeOnTheScreen();
 });
 
+test('a launch from a share link does not lose the draft', async () => {
+  const { restartApp, services } = await openNewTagEditor();
+  await fillField('Title', 'Maison Aubert');
+  const sharedTag = services.api.addTag(services.api.addUser());
+  services.links.initialUrl = `pinfolio://share/tags/${sharedTag.id}`;
+
+  await restartApp();
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Maison Aubert');
+});
+
 test('closing a restored draft asks first', async () => {
   const { restartApp } = await openNewTagEditor();
   await fillField('Title', 'Maison Aubert');

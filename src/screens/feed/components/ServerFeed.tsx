@@ -1,11 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { type FeedQuery, useListFeedTagsInfiniteQuery } from '../../../api/tagsApi';
 import { QueryErrorPlaceholder } from '../../../components/common/QueryErrorPlaceholder';
 import { Spinner } from '../../../components/common/Spinner';
 import { TextButton } from '../../../components/common/TextButton';
 import { TagFeedCardSkeleton } from '../../../components/tags/TagFeedCardSkeleton';
-import { toDisplayTag } from '../../../domain/tag';
+import { type DisplayTag, toDisplayTag } from '../../../domain/tag';
+import { useAppSelector } from '../../../store/hooks';
+import { selectCurrentUserId } from '../../../store/profileSelectors';
+import type { RootState } from '../../../store/storeTypes';
+import { selectOwnTag } from '../../../store/tagSelectors';
 import { FeedList } from './FeedList';
 
 interface ServerFeedProps {
@@ -13,12 +18,25 @@ interface ServerFeedProps {
   emptyPlaceholder: ReactElement;
 }
 
+/** Public nearby includes the user's own tags, whose newest state is the one on the device. */
+function applyLocalChanges(state: RootState, serverTags: DisplayTag[]): DisplayTag[] {
+  return serverTags.flatMap(tag => {
+    if (tag.ownerId !== selectCurrentUserId(state)) {
+      return tag;
+    }
+    const ownTag = selectOwnTag(state, tag.id);
+    return ownTag?.visibility === 'public' ? ownTag : [];
+  });
+}
+
 export function ServerFeed({ query, emptyPlaceholder }: ServerFeedProps) {
   const feed = useListFeedTagsInfiniteQuery(query);
-  const tags = useMemo(
+  const serverTags = useMemo(
     () => feed.data?.pages.flatMap(page => page.results.map(toDisplayTag)) ?? [],
     [feed.data],
   );
+
+  const tags = useAppSelector(state => applyLocalChanges(state, serverTags), shallowEqual);
 
   function loadNextPage() {
     if (feed.hasNextPage && !feed.isFetching) {

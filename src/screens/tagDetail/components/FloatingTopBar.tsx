@@ -49,6 +49,10 @@ const buildStyles = ({ colors, spacing }: Theme) =>
       width: '100%',
       zIndex: 1,
     },
-    opaqueBar: { backgroundColor: colors.bgScreen, pointerEvents: 'auto' },
+    opaqueBar: {
+      backgroundColor: colors.bgScreen,
+      boxShadow: `0 1px 0 ${colors.strokeSubtle}`,
+      pointerEvents: 'auto',
+    },
     backButton: { marginRight: 'auto' },
   });

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { MetadataBadge } from '../../../components/common/MetadataBadge';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { TagOwnerRow } from '../../../components/tags/TagOwnerRow';
-import { formatRelativeTime, joinMetadata } from '../../../domain/formatting';
+import { joinMetadata } from '../../../domain/formatting';
 import type { DisplayTag } from '../../../domain/tag';
+import { useRelativeTime } from '../../../hooks/useRelativeTime';
 import type { Theme } from '../../../styles/theme';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 import { ExpandableNote } from './ExpandableNote';
@@ -15,12 +16,13 @@ interface TagDescriptionProps {
 
 export function TagDescription({ tag, isOwnTag }: TagDescriptionProps) {
   const styles = useThemedStyles(buildStyles);
+  const creationTime = useRelativeTime(tag.createdAt);
   return (
     <View style={styles.description}>
       <TagOwnerRow
         caption={
           <ThemedText color="fgSecondary" variant="captionLarge">
-            {joinMetadata([`@${tag.owner.handle}`, formatRelativeTime(tag.createdAt)])}
+            {joinMetadata([`@${tag.owner.handle}`, creationTime])}
           </ThemedText>
         }
         isCurrentUser={isOwnTag}

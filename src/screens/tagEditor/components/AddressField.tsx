@@ -58,6 +58,7 @@ export function AddressField({ isOtherFieldFocused }: AddressFieldProps) {
         label="Address"
         onChangeText={changeText}
         onSubmitEditing={() => setTypedText('')}
+        placeholder="Street, area or town"
         ref={field.ref}
         trailing={
           <CircleIconButton

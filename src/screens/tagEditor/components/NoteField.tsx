@@ -23,6 +23,7 @@ export function NoteField() {
       label="Note"
       multiline
       name="note"
+      placeholder="What should you remember?"
       style={{ lineHeight, maxHeight: MAX_VISIBLE_LINE_COUNT * lineHeight * fontScale }}
     />
   );

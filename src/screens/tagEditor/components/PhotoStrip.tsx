@@ -58,6 +58,7 @@ export function PhotoStrip({ tagId, photoImport }: PhotoStripProps) {
           action={{ label: 'Open Settings', onPress: () => void links.openSystemSettings() }}
           hue="warning"
           icon="camera-off-outline"
+          isStacked
           message="You can still save this tag without them."
           title="Allow access to add photos."
         />

@@ -22,7 +22,7 @@ import { useThemedStyles } from '../../../styles/useThemedStyles';
 
 const INITIAL_RADIUS_METERS = 200;
 // The map rounds its center to a pixel, so a smaller distance is not a move by the user.
-const MIN_MOVE_METERS = 1;
+const MIN_MOVE_METERS = 2;
 
 interface PinPickerProps {
   title: string;

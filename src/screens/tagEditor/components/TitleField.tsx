@@ -14,6 +14,7 @@ export function TitleField() {
       enterKeyHint="done"
       label="Title"
       name="title"
+      placeholder="Name this place"
     />
   );
 }
