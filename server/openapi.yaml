@@ -178,8 +178,8 @@ paths:
                 format: binary
             application/geo+json:
               schema:
-                type: string
-                format: binary
+                type: object
+                additionalProperties: {}
             application/vnd.google-earth.kml+xml:
               schema:
                 type: string

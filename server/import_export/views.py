@@ -23,6 +23,10 @@ from import_export.serializers import (
 from import_export.services import confirm_import, preview_import
 
 IMPORT_PAGE_SIZE = 50
+EXPORT_RESPONSES = {
+    (200, content_type): OpenApiTypes.OBJECT if "json" in content_type else OpenApiTypes.BINARY
+    for content_type, _ in EXPORT_FORMATS.values()
+}
 
 
 class ImportCollectionView(APIView):
@@ -85,9 +89,7 @@ class ExportView(APIView):
     @extend_schema(
         operation_id="downloadExport",
         parameters=[OpenApiParameter("export_format", location="path", enum=list(EXPORT_FORMATS))],
-        responses={
-            (200, item.content_type): OpenApiTypes.BINARY for item in EXPORT_FORMATS.values()
-        },
+        responses=EXPORT_RESPONSES,
     )
     def get(self, request: AuthenticatedRequest, export_format: str) -> StreamingHttpResponse:
         if export_format not in EXPORT_FORMATS:
