@@ -43,6 +43,15 @@ const devicePackages = [
   'react-native-share',
 ];
 
+// tsc rejects the other APIs that Hermes lacks.
+const intlClassesMissingInHermes = [
+  'DisplayNames',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
 export default defineConfig(
   {
     ignores: [
@@ -81,6 +90,10 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/native/**'],
     rules: {
+      'no-restricted-properties': [
+        'error',
+        ...intlClassesMissingInHermes.map(property => ({ object: 'Intl', property })),
+      ],
       'no-restricted-imports': [
         'error',
         {

@@ -28,7 +28,7 @@ function listCommands() {
     // The server listens on every interface, so that a phone on the same network reaches it.
     buildPythonCommand(
       'server',
-      `uvicorn config.asgi:application --host 0.0.0.0 --port ${ports.server} --reload`,
+      `uvicorn config.asgi:application --host 0.0.0.0 --port ${ports.server} --reload --no-access-log`,
     ),
     { name: 'metro', command: `react-native start --port ${ports.metro} --no-interactive` },
     {
