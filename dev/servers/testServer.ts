@@ -6,7 +6,10 @@ import { assertPortIsFree, runPython, startPython, waitForPort } from './process
 export const TEST_SERVER_URL = `http://127.0.0.1:${TEST_PORTS.server}`;
 export const TEST_PREVIEW_URL = `http://localhost:${TEST_PORTS.preview}`;
 
-const UVICORN_ARGS = `-m uvicorn config.asgi:application --port ${TEST_PORTS.server} --log-level warning`;
+const UVICORN_ARGS =
+  `-m uvicorn config.asgi:application --port ${TEST_PORTS.server} --log-level warning ` +
+  // With the default of 5 seconds, Node can reuse a connection that the server is closing.
+  '--timeout-keep-alive 600';
 const CELERY_ARGS = '-m celery --app config --quiet worker --pool solo --without-mingle';
 
 export interface TestServer {
