@@ -30,23 +30,22 @@ admin.site.login_form = ThrottledLoginForm
 
 @admin.register(User)
 class UserAdmin(admin.ModelAdmin):
-    """Staff can deactivate accounts and grant roles. Only its user edits or deletes an account."""
+    """Finds accounts and grants roles. Deactivation is an action of the report queue."""
 
-    PROFILE_FIELDS = ["handle", "display_name", "email", "created_at"]
+    PROFILE_FIELDS = ["handle", "display_name", "email", "created_at", "is_active"]
     ROLE_FIELDS = ["is_staff", "is_superuser", "groups"]
 
     fieldsets = [
         ("Profile", {"fields": [*PROFILE_FIELDS]}),
-        ("Access", {"fields": ["is_active", *ROLE_FIELDS]}),
+        ("Roles", {"fields": [*ROLE_FIELDS]}),
     ]
     filter_horizontal = ["groups"]
-    list_display = [*PROFILE_FIELDS, "is_active", "is_staff"]
+    list_display = [*PROFILE_FIELDS, "is_staff"]
     list_filter = ["is_active", "is_staff"]
     ordering = ["-created_at"]
     search_fields = ["handle", "display_name", "email"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
-        # Reactivating a deleted account would publish its content again.
         return super().get_queryset(request).filter(deleted_at=None)
 
     def get_readonly_fields(self, request: HttpRequest, obj: User | None = None) -> list[str]:
@@ -61,4 +60,4 @@ class UserAdmin(admin.ModelAdmin):
         return False
 
     def save_model(self, request: HttpRequest, obj: User, form: ModelForm, change: bool) -> None:
-        obj.save(update_fields=["is_active", "is_staff", "is_superuser"])
+        obj.save(update_fields=["is_staff", "is_superuser"])
