@@ -1,0 +1,75 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { UserSummary } from '../../../api/generated';
+import { TextButton } from '../../../components/common/TextButton';
+import { ThemedText } from '../../../components/common/ThemedText';
+import { UserAvatar } from '../../../components/common/UserAvatar';
+import { computeTravelStatistics } from '../../../domain/travelStatistics';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useAppSelector } from '../../../store/hooks';
+import { selectOwnTags } from '../../../store/tagSelectors';
+import type { Theme } from '../../../styles/theme';
+import { useThemedStyles } from '../../../styles/useThemedStyles';
+import { TravelCounts } from './TravelCounts';
+import { VisitStatusBar } from './VisitStatusBar';
+
+interface ProfileCardProps {
+  user: UserSummary;
+  onEditPress: () => void;
+}
+
+export function ProfileCard({ user, onEditPress }: ProfileCardProps) {
+  const styles = useThemedStyles(buildStyles);
+  const isLargeText = useIsLargeText();
+  const tags = useAppSelector(selectOwnTags);
+  const statistics = useMemo(() => computeTravelStatistics(tags), [tags]);
+
+  const names = (
+    <View style={!isLargeText && styles.inlineNames}>
+      <ThemedText numberOfLines={2} variant="headingLarge">
+        {user.displayName}
+      </ThemedText>
+      <ThemedText color="fgSecondary" numberOfLines={1}>
+        @{user.handle}
+      </ThemedText>
+    </View>
+  );
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.header}>
+        <UserAvatar size={68} user={user} />
+        {!isLargeText && names}
+        <TextButton
+          accessibilityLabel="Edit profile"
+          isCompact
+          label="Edit"
+          onPress={onEditPress}
+          variant="secondary"
+        />
+      </View>
+      {isLargeText && names}
+      <TravelCounts statistics={statistics} />
+      {statistics.placeCount > 0 && <VisitStatusBar statistics={statistics} />}
+    </View>
+  );
+}
+
+const buildStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    card: {
+      backgroundColor: colors.bgElevated,
+      borderColor: colors.strokeSubtle,
+      borderRadius: radii.radius28,
+      borderWidth: 1,
+      gap: 14,
+      padding: spacing.space16,
+    },
+    header: {
+      alignItems: 'center',
+      flexDirection: 'row',
+      gap: spacing.space12,
+      justifyContent: 'space-between',
+    },
+    inlineNames: { flex: 1 },
+  });

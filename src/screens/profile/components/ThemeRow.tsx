@@ -1,0 +1,32 @@
+import { PreferenceRow } from '../../../components/common/PreferenceRow';
+import { SegmentedControl, type SegmentOption } from '../../../components/common/SegmentedControl';
+import { useTheme } from '../../../styles/ThemeProvider';
+import type { ThemeName } from '../../../styles/theme';
+import { setTheme } from '../../../sync/profileWrites';
+import { useSettingWriter } from '../hooks/useSettingWriter';
+
+const THEME_OPTIONS: SegmentOption<ThemeName>[] = [
+  { value: 'dark', label: 'Dark', icon: 'weather-night' },
+  { value: 'light', label: 'Light', icon: 'white-balance-sunny' },
+];
+
+export function ThemeRow() {
+  const { name: themeName } = useTheme();
+  const writeSetting = useSettingWriter();
+
+  return (
+    <PreferenceRow
+      icon="theme-light-dark"
+      title="Theme"
+      trailing={
+        <SegmentedControl
+          isCompact
+          label="Theme"
+          onChange={name => writeSetting(setTheme(name))}
+          options={THEME_OPTIONS}
+          value={themeName}
+        />
+      }
+    />
+  );
+}
