@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../styles/ThemeProvider';
 import type { ColorToken, Hue } from '../../styles/colors';
@@ -10,6 +10,7 @@ import { ScalePressable } from './ScalePressable';
 import { ThemedText } from './ThemedText';
 
 const SEGMENT_HEIGHT = 36;
+const NARROW_WINDOW_WIDTH = 360;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -43,6 +44,8 @@ export function SegmentedControl<Value extends string>({
   const { colors } = useTheme();
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const hasEqualWidths = !isCompact && !isLargeText && !isNarrowWindow;
 
   const track = (
     <View
@@ -64,7 +67,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             style={[
               styles.segment,
-              isCompact || isLargeText ? styles.contentWidthSegment : styles.equalWidthSegment,
+              hasEqualWidths ? styles.equalWidthSegment : styles.contentWidthSegment,
               isSelected && { backgroundColor: colors[background], borderColor: colors[border] },
             ]}
           >

@@ -24,7 +24,7 @@ export function TagLocationCaption({ tag, locality, distanceMeters }: TagLocatio
         {joinMetadata([getSubcategoryLabel(tag.category, tag.subcategory), locality])}
       </ThemedText>
       {distanceMeters !== null && (
-        <ThemedText color="fgSecondary" variant="captionLarge">
+        <ThemedText color="fgSecondary" style={styles.distance} variant="captionLarge">
           {`· ${formatDistance(distanceMeters)}`}
         </ThemedText>
       )}
@@ -35,4 +35,5 @@ export function TagLocationCaption({ tag, locality, distanceMeters }: TagLocatio
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 3 },
   description: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
 });
