@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countCharacters, normalizeText } from './text';
+import { buildTextSchema } from './text';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
@@ -44,14 +44,10 @@ export const passwordChangeFormSchema = newPasswordFormSchema.extend({
 export type PasswordFormValues = z.infer<typeof newPasswordFormSchema>;
 
 export const profileFormSchema = z.object({
-  displayName: z
-    .string()
-    .transform(normalizeText)
-    .refine(displayName => displayName !== '', 'Add a name')
-    .refine(
-      displayName => countCharacters(displayName) <= MAX_DISPLAY_NAME_LENGTH,
-      `Name must be ${MAX_DISPLAY_NAME_LENGTH} characters or fewer`,
-    ),
+  displayName: buildTextSchema('Name', MAX_DISPLAY_NAME_LENGTH).refine(
+    displayName => displayName !== '',
+    'Add a name',
+  ),
   handle: z
     .string()
     .transform(handle => handle.trim().replace(/^@/, '').toLowerCase())

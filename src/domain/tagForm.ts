@@ -49,16 +49,6 @@ export const labelsSchema = tagFormValuesSchema.shape.labels
     `Labels must be ${MAX_LABEL_LENGTH} characters or fewer`,
   );
 
-function buildTextSchema(fieldLabel: string, maxLength: number) {
-  return z
-    .string()
-    .transform(normalizeText)
-    .refine(
-      text => countCharacters(text) <= maxLength,
-      `${fieldLabel} must be ${maxLength.toLocaleString('en')} characters or fewer`,
-    );
-}
-
 export const tagFormSchema = tagFormValuesSchema
   .extend({
     title: buildTextSchema('Title', MAX_TITLE_LENGTH).refine(title => title !== '', 'Add a title'),
