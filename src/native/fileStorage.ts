@@ -2,25 +2,33 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 import type { FileStorage } from '../services/files';
 
 const PHOTO_DIRECTORY = `${Dirs.DocumentDir}/photos`;
+// On Android, react-native-share can grant access only to files in the cache directory.
+const DOWNLOAD_DIRECTORY = `${Dirs.CacheDir}/download`;
 
 function toFileUri(path: string): string {
   return `file://${encodeURI(path)}`;
 }
 
-async function createPhotoDirectory(): Promise<void> {
+async function createDirectory(path: string): Promise<void> {
   try {
-    await FileSystem.mkdir(PHOTO_DIRECTORY);
+    await FileSystem.mkdir(path);
   } catch (error) {
     // On Android, mkdir rejects when the directory exists.
-    if (!(await FileSystem.exists(PHOTO_DIRECTORY))) {
+    if (!(await FileSystem.exists(path))) {
       throw error;
     }
   }
 }
 
+async function deleteIfPresent(path: string): Promise<void> {
+  if (await FileSystem.exists(path)) {
+    await FileSystem.unlink(path);
+  }
+}
+
 export const fileStorage: FileStorage = {
   async storePhoto(temporaryUri, fileName) {
-    await createPhotoDirectory();
+    await createDirectory(PHOTO_DIRECTORY);
     await FileSystem.mv(temporaryUri, `${PHOTO_DIRECTORY}/${fileName}`);
   },
 
@@ -30,12 +38,7 @@ export const fileStorage: FileStorage = {
     return (await FileSystem.exists(PHOTO_DIRECTORY)) ? FileSystem.ls(PHOTO_DIRECTORY) : [];
   },
 
-  async deletePhoto(fileName) {
-    const path = `${PHOTO_DIRECTORY}/${fileName}`;
-    if (await FileSystem.exists(path)) {
-      await FileSystem.unlink(path);
-    }
-  },
+  deletePhoto: fileName => deleteIfPresent(`${PHOTO_DIRECTORY}/${fileName}`),
 
   appendFileToForm(form, fieldName, { uri, name, mimeType }) {
     form.append(fieldName, { uri, name, type: mimeType });
@@ -43,12 +46,15 @@ export const fileStorage: FileStorage = {
   },
 
   async downloadFile({ url, headers, fileName, mimeType }) {
-    // On Android, react-native-share can grant access only to files in the cache directory.
-    const path = `${Dirs.CacheDir}/${fileName}`;
+    await deleteIfPresent(DOWNLOAD_DIRECTORY);
+    await createDirectory(DOWNLOAD_DIRECTORY);
+    const path = `${DOWNLOAD_DIRECTORY}/${fileName}`;
     const response = await FileSystem.fetch(url, { headers, path });
     if (!response.ok) {
       throw new Error(`GET ${url} returned status ${response.status}`);
     }
     return { uri: toFileUri(path), name: fileName, mimeType };
   },
+
+  deleteDownload: () => deleteIfPresent(DOWNLOAD_DIRECTORY),
 };

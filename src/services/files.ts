@@ -20,8 +20,9 @@ export interface FileStorage {
   /** Resolves when `fileName` does not exist, too. */
   deletePhoto(fileName: string): Promise<void>;
   appendFileToForm(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
-  /** Writes the response body to a temporary file. Rejects unless the status is 2xx. */
+  /** Replaces the previous download with the response body. Rejects unless the status is 2xx. */
   downloadFile(request: DownloadRequest): Promise<LocalFile>;
+  deleteDownload(): Promise<void>;
 }
 
 export interface PickedDocument extends LocalFile {

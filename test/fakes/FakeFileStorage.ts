@@ -4,6 +4,7 @@ export class FakeFileStorage implements FileStorage {
   /** Maps each stored file name to the temporary URI that it came from. */
   readonly photos = new Map<string, string>();
   readonly downloadRequests: DownloadRequest[] = [];
+  downloadedFile: LocalFile | null = null;
   downloadError: Error | null = null;
   storeError: Error | null = null;
 
@@ -36,6 +37,11 @@ export class FakeFileStorage implements FileStorage {
       throw this.downloadError;
     }
     const { fileName, mimeType } = request;
-    return { uri: `file:///tmp/${fileName}`, name: fileName, mimeType };
+    this.downloadedFile = { uri: `file:///tmp/${fileName}`, name: fileName, mimeType };
+    return this.downloadedFile;
+  }
+
+  async deleteDownload() {
+    this.downloadedFile = null;
   }
 }

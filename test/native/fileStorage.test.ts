@@ -91,12 +91,23 @@ test('a download goes to the cache directory with its headers', async () => {
   const file = await fileStorage.downloadFile(DOWNLOAD_REQUEST);
 
   const { url, headers } = DOWNLOAD_REQUEST;
-  expect(fileSystem.fetch).toHaveBeenCalledWith(url, { headers, path: '/cache/pinfolio.csv' });
-  expect(file.uri).toBe('file:///cache/pinfolio.csv');
+  expect(fileSystem.fetch).toHaveBeenCalledWith(url, {
+    headers,
+    path: '/cache/download/pinfolio.csv',
+  });
+  expect(file.uri).toBe('file:///cache/download/pinfolio.csv');
 });
 
 test('a download rejects for an error status', async () => {
   fileSystem.fetch.mockResolvedValue({ ok: false, status: 500 });
 
   await expect(fileStorage.downloadFile(DOWNLOAD_REQUEST)).rejects.toThrow('status 500');
+});
+
+test('deleteDownload removes the download directory', async () => {
+  fileSystem.exists.mockResolvedValue(true);
+
+  await fileStorage.deleteDownload();
+
+  expect(fileSystem.unlink).toHaveBeenCalledWith('/cache/download');
 });

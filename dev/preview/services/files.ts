@@ -5,6 +5,7 @@ import { downloadBlob } from './network';
 // Stored photos are in IndexedDB. Temporary files are object URLs, which a reload invalidates.
 const PHOTO_URI_PREFIX = 'file:///photos/';
 const photoStore = createStore('preview.photos', 'photos');
+let downloadUri = '';
 
 export async function readLocalFile(uri: string): Promise<Blob> {
   if (!uri.startsWith(PHOTO_URI_PREFIX)) {
@@ -40,9 +41,11 @@ export const fileStorage: FileStorage = {
     form.append(fieldName, new File([content], file.name, { type: file.mimeType }));
   },
   async downloadFile({ url, headers, fileName, mimeType }) {
-    const content = await downloadBlob(url, headers);
-    return { uri: URL.createObjectURL(content), name: fileName, mimeType };
+    URL.revokeObjectURL(downloadUri);
+    downloadUri = URL.createObjectURL(await downloadBlob(url, headers));
+    return { uri: downloadUri, name: fileName, mimeType };
   },
+  deleteDownload: () => Promise.resolve(URL.revokeObjectURL(downloadUri)),
 };
 
 export const documentPicker: DocumentPicker = {
