@@ -3,7 +3,7 @@ import type { Visibility } from '../api/generated';
 import { zCategory, zVisibility, zVisitStatus } from '../api/generated/zod.gen';
 import { displayPhotoSchema } from './photo';
 import type { TagFields, TagInput } from './tag';
-import { countCharacters, normalizeText } from './text';
+import { buildTextSchema, countCharacters, normalizeText } from './text';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 1000;
