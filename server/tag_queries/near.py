@@ -1,6 +1,7 @@
 """Near me: tags by distance from a position."""
 
-from typing import NamedTuple
+from collections.abc import Sequence
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -35,34 +36,39 @@ class NearPage(NamedTuple):
 
 
 def find_near_page(tags: QuerySet[Tag], center: Coordinates, cursor: NearCursor | None) -> NearPage:
+    sorted_tags = tags.annotate(distance=DistanceMeters(center)).order_by("distance", "id")
     if cursor is not None:
-        return _find_page_in_radius(tags, center, cursor.radius_meters, cursor)
-    page = _find_page_in_radius(tags, center, DEFAULT_RADIUS_METERS, cursor=None)
+        return _find_next_page(sorted_tags, center, cursor)
+    page = _find_page(sorted_tags, center, DEFAULT_RADIUS_METERS, PROBE_DISTANCES_METERS)
     if len(page.tag_ids) >= MIN_TAG_COUNT_WITHOUT_WIDENING:
         return page
-    return _find_page_in_radius(tags, center, WIDENED_RADIUS_METERS, cursor=None)
+    return _find_page(sorted_tags, center, WIDENED_RADIUS_METERS, probe_radii=[])
 
 
-def _find_page_in_radius(
-    tags: QuerySet[Tag], center: Coordinates, radius_meters: int, cursor: NearCursor | None
+def _find_next_page(
+    sorted_tags: QuerySet[Any], center: Coordinates, cursor: NearCursor
 ) -> NearPage:
-    sorted_tags = tags.annotate(distance=DistanceMeters(center)).order_by("distance", "id")
-    start_meters = 0.0
-    if cursor is not None:
-        start_meters = cursor.distance_meters
-        sorted_tags = sorted_tags.filter(
-            Q(distance__gt=start_meters) | Q(distance=start_meters, id__gt=cursor.tag_id)
-        )
+    radius_meters, start_meters, last_tag_id = cursor
+    remaining_tags = sorted_tags.filter(
+        Q(distance__gt=start_meters) | Q(distance=start_meters, id__gt=last_tag_id)
+    )
+    probe_radii = [
+        start_meters + distance
+        for distance in PROBE_DISTANCES_METERS
+        if start_meters + distance < radius_meters
+    ]
+    return _find_page(remaining_tags, center, radius_meters, probe_radii)
 
-    probe_radii = [start_meters + distance for distance in PROBE_DISTANCES_METERS]
-    for scan_radius in [
-        *(radius for radius in probe_radii if radius < radius_meters),
-        radius_meters,
-    ]:
-        tags_in_circle = sorted_tags.filter(
-            build_overlap_condition(build_circle_bbox(center, scan_radius)),
-            distance__lte=scan_radius,
-        )
+
+def _find_page(
+    sorted_tags: QuerySet[Any],
+    center: Coordinates,
+    radius_meters: int,
+    probe_radii: Sequence[float],
+) -> NearPage:
+    for scan_radius in [*probe_radii, radius_meters]:
+        is_in_bbox = build_overlap_condition(build_circle_bbox(center, scan_radius))
+        tags_in_circle = sorted_tags.filter(is_in_bbox, distance__lte=scan_radius)
         rows = list(tags_in_circle.values_list("distance", "id")[: NEAR_PAGE_SIZE + 1])
         has_next_page = len(rows) > NEAR_PAGE_SIZE
         if has_next_page:

@@ -24,10 +24,10 @@ from tag_queries.query_serializers import (
 from tag_queries.results import load_pins, load_tags
 from tag_queries.scope import TagScope
 from tag_queries.serializers import NearTagPageSerializer, TagPageSerializer, TagPinPageSerializer
+from tags.models import FILTER_FIELD_NAMES
 from tags.views import TagCreateView
 
 WORLD_BBOX = Bbox(-180, -90, 180, 90)
-FILTER_FIELD_NAMES = ["category", "subcategory", "visit_status"]
 
 
 class TagCollectionView(TagCreateView):

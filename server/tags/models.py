@@ -21,6 +21,7 @@ MAX_NOTE_LENGTH = 1000
 MAX_LABEL_LENGTH = 24
 MAX_LABEL_COUNT = 10
 MAX_PHOTO_COUNT = 5
+FILTER_FIELD_NAMES = ("category", "subcategory", "visit_status")
 # The grid levels of `Tag.cell_ids`, whose cells are from 2,500 km to 2.4 km wide.
 CELL_LEVELS = (4, 6, 8, 10, 12, 14)
 
@@ -102,7 +103,7 @@ class Tag(SharedRecord):
             *SharedRecord.Meta.indexes,
             GistIndex(name="tag_location", fields=["location"]),
             GinIndex(name="tag_search", fields=["search_vector", "cell_ids"], fastupdate=False),
-            # With lat and lng as key columns, an ordered scan tests a bbox without reading rows.
+            # The columns after `id` let an ordered scan skip tags without reading their rows.
             models.Index(
                 name="tag_owner_created",
                 fields=["owner", "-created_at", "-id", "lat", "lng"],
@@ -110,12 +111,17 @@ class Tag(SharedRecord):
             ),
             models.Index(
                 name="tag_public_created",
-                fields=["-created_at", "-id", "lat", "lng"],
+                fields=["-created_at", "-id", "lat", "lng", *FILTER_FIELD_NAMES],
                 condition=Q(visibility=Visibility.PUBLIC),
             ),
             models.Index(
                 name="tag_public_score",
-                fields=["-base_score", "id", "lat", "lng"],
+                fields=["-base_score", "id", "lat", "lng", *FILTER_FIELD_NAMES],
+                condition=Q(visibility=Visibility.PUBLIC),
+            ),
+            models.Index(
+                name="tag_public_subcategory",
+                fields=["subcategory", "lat", "lng", "visit_status"],
                 condition=Q(visibility=Visibility.PUBLIC),
             ),
         ]
