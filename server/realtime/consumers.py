@@ -6,7 +6,8 @@ from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 
 from accounts.sessions import find_session
-from realtime.notifications import Topic, get_group_name
+from realtime.notifications import Topic
+from realtime.tasks import get_group_name
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 AUTHENTICATION_TIMEOUT_CLOSE_CODE = 4408

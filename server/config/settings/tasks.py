@@ -7,6 +7,10 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
 
+# While Redis is down, queuing a task fails at once, and a worker keeps trying to reconnect.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+
 DAILY_TASK_SCHEDULES = {
     "account_deletion.tasks.purge_deleted_accounts": crontab(hour=3, minute=0),
     "accounts.tasks.purge_expired_credentials": crontab(hour=3, minute=10),

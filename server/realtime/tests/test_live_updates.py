@@ -1,14 +1,15 @@
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, Mock
 
 import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
+from kombu.exceptions import OperationalError as BrokerError
 from redis import ConnectionError as RedisConnectionError
 
 from accounts.sessions import create_session_token
 from friendships.tests.factories import FriendshipFactory
-from realtime import consumers
+from realtime import consumers, notifications
 from realtime.routing import websocket_application
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -53,6 +54,14 @@ async def test_shared_tag_notifies_friends(user_socket, friend_client):
     assert await user_socket.receive_json_from(timeout=10) == {"topic": "friendContent"}
 
 
+async def test_large_audience_is_notified_by_a_task(user_socket, friend_client, monkeypatch):
+    monkeypatch.setattr(notifications, "MAX_INLINE_RECIPIENT_COUNT", 0)
+
+    await create_tag(friend_client, "friends")
+
+    assert await user_socket.receive_json_from(timeout=10) == {"topic": "friendContent"}
+
+
 async def test_private_tag_does_not_notify_friends(user_socket, user_client, friend_client):
     await create_tag(friend_client, "private")
     await create_tag(user_client, "private")
@@ -92,6 +101,15 @@ async def test_socket_without_a_token_is_closed_after_the_timeout(monkeypatch):
 def test_write_succeeds_when_redis_is_down(user_client, monkeypatch):
     monkeypatch.setattr(
         get_channel_layer(), "group_send", AsyncMock(side_effect=RedisConnectionError)
+    )
+
+    assert user_client.post("/tags", TAG_VALUES).status_code == 201
+
+
+def test_write_succeeds_when_the_task_broker_is_down(user_client, monkeypatch):
+    monkeypatch.setattr(notifications, "MAX_INLINE_RECIPIENT_COUNT", 0)
+    monkeypatch.setattr(
+        notifications, "send_topic", Mock(apply_async=Mock(side_effect=BrokerError))
     )
 
     assert user_client.post("/tags", TAG_VALUES).status_code == 201
