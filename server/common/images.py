@@ -1,6 +1,9 @@
 """Decodes uploaded images and encodes them again as upright JPEG files without metadata."""
 
+from collections.abc import Collection
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
+from typing import NamedTuple
 
 from django.core.files.base import ContentFile, File
 from django.core.files.storage import default_storage
@@ -15,6 +18,16 @@ MAX_IMAGE_PIXELS = 25_000_000
 IMAGE_FORMATS = ["JPEG", "PNG", "WEBP", "GIF"]
 JPEG_QUALITY = 82
 JPEG_RESPONSES = {(200, "image/jpeg"): OpenApiTypes.BINARY}
+
+# A conversion holds tens of megabytes, and malloc keeps freed memory for each thread. One thread
+# per process bounds both, however many uploads arrive at once.
+_conversion_executor = ThreadPoolExecutor(max_workers=1)
+
+
+class ConvertedImage(NamedTuple):
+    width: int
+    height: int
+    jpeg_files: list[ContentFile]
 
 
 class FileTooLargeError(APIException):
@@ -33,6 +46,17 @@ class InvalidImageError(APIException):
     status_code = status.HTTP_400_BAD_REQUEST
     default_code = "invalid_image"
     default_detail = "file is not a complete JPEG, PNG, WebP or GIF image."
+
+
+def convert_image(file: File, max_edges_pixels: Collection[int]) -> ConvertedImage:
+    """Return one JPEG file for each of `max_edges_pixels`, and the dimensions of the largest."""
+
+    def encode_all_sizes() -> ConvertedImage:
+        image = decode_image(file, max(max_edges_pixels))
+        jpeg_files = [encode_jpeg(image, max_edge_pixels) for max_edge_pixels in max_edges_pixels]
+        return ConvertedImage(image.width, image.height, jpeg_files)
+
+    return _conversion_executor.submit(encode_all_sizes).result()
 
 
 def decode_image(file: File, max_edge_pixels: int) -> Image.Image:

@@ -10,7 +10,7 @@ from django.db.models import QuerySet
 from accounts.models import RecordType, User
 from accounts.sync_versions import reserve_sync_version
 from common.files import delete_files_on_commit
-from common.images import decode_image, encode_jpeg
+from common.images import convert_image
 from friendships.record_writes import (
     IdConflictError,
     check_not_deleted,
@@ -25,11 +25,7 @@ MAX_EDGE_PIXELS_BY_SIZE = {PhotoSize.FULL: 2048, PhotoSize.FEED: 1080, PhotoSize
 
 def create_photo(*, owner: User, photo_id: UUID, file: File) -> Photo:
     """Store `file` in every size. Repeating a `photo_id` returns the stored photo unchanged."""
-    image = decode_image(file, MAX_EDGE_PIXELS_BY_SIZE[PhotoSize.FULL])
-    jpeg_by_size = {
-        size: encode_jpeg(image, max_edge_pixels)
-        for size, max_edge_pixels in MAX_EDGE_PIXELS_BY_SIZE.items()
-    }
+    image = convert_image(file, MAX_EDGE_PIXELS_BY_SIZE.values())
     with transaction.atomic():
         lock_owner(owner.id)
         check_not_deleted(owner, RecordType.PHOTO, photo_id)
@@ -39,7 +35,7 @@ def create_photo(*, owner: User, photo_id: UUID, file: File) -> Photo:
         if photo.owner_id != owner.id:
             raise IdConflictError
         if is_new:
-            for size, jpeg in jpeg_by_size.items():
+            for size, jpeg in zip(MAX_EDGE_PIXELS_BY_SIZE, image.jpeg_files, strict=True):
                 default_storage.save(photo.get_file_path(size), jpeg)
     return photo
 
