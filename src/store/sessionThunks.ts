@@ -145,10 +145,11 @@ function endSessionAndKeepUnsentData(reason: SignOutReason | null): AppThunk<Pro
 }
 
 function clearSession(reason: SignOutReason | null): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { imageCache, tokenStorage }) => {
+  return async (dispatch, _getState, { fileStorage, imageCache, tokenStorage }) => {
     dispatch(sessionEnded(reason));
     dispatch(baseApi.util.resetApiState());
     await tokenStorage.deleteToken();
     await imageCache.clearImages();
+    await fileStorage.deleteDownload();
   };
 }

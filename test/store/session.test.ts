@@ -134,6 +134,20 @@ test("sign-out offline erases the user's records, photos, images and token", asy
   expect(tokenStorage.token).toBeNull();
 });
 
+test('sign-out deletes the last export', async () => {
+  const { device } = await createSignedInDevice();
+  const { fileStorage } = device.services;
+  fileStorage.downloadedFile = {
+    uri: 'file:///tmp/tags.csv',
+    name: 'tags.csv',
+    mimeType: 'text/csv',
+  };
+
+  await device.dispatch(signOut());
+
+  expect(fileStorage.downloadedFile).toBeNull();
+});
+
 test('sign-out revokes the session on the server', async () => {
   const { api, device } = await createSignedInDevice();
 
