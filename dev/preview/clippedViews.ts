@@ -1,17 +1,16 @@
-/**
- * A browser scrolls an `overflow: hidden` element to reveal a focused field, and a phone does not.
- * A ScrollView with scrolling disabled, which has `touch-action: none`, can still scroll from code.
- */
+/** A browser scrolls an `overflow: hidden` element to reveal a focused field. A phone does not. */
 export function preventScrollingOfClippedViews(): void {
   document.addEventListener(
     'scroll',
     ({ target }) => {
-      if (target instanceof HTMLDivElement) {
-        const { overflow, touchAction } = getComputedStyle(target);
-        if (overflow === 'hidden' && touchAction !== 'none') {
-          target.scrollTop = 0;
-          target.scrollLeft = 0;
-        }
+      if (
+        target instanceof HTMLDivElement &&
+        getComputedStyle(target).overflow === 'hidden' &&
+        target.contains(document.activeElement) &&
+        document.activeElement?.matches('input, textarea')
+      ) {
+        target.scrollTop = 0;
+        target.scrollLeft = 0;
       }
     },
     { capture: true },
