@@ -7,13 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Theme } from '../../../styles/theme';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 import type { LoadedList } from '../hooks/useListDetail';
+import { useRenderWindow } from '../hooks/useRenderWindow';
 import { useTagOrder } from '../hooks/useTagOrder';
 import { ListMapPreview } from './ListMapPreview';
 import { ListSummary } from './ListSummary';
-import { ListTagRow } from './ListTagRow';
 import { ListToolbar } from './ListToolbar';
 import { ReorderableTagRow } from './ReorderableTagRow';
 import { RoundedPanel } from './RoundedPanel';
+import { SharedTagRow } from './SharedTagRow';
 import { TOOLBAR_HEIGHT } from './listLayout';
 
 const DRAGGED_CELL_STYLE: ReorderableListCellAnimations = {
@@ -22,8 +23,6 @@ const DRAGGED_CELL_STYLE: ReorderableListCellAnimations = {
 };
 const PAN_ACTIVATION_DISTANCE = 8;
 const BOTTOM_PADDING = 16;
-// Every mounted row runs a worklet on each frame of a drag, so few are mounted outside the screen.
-const MOUNTED_SCREEN_COUNT = 5;
 
 export function ListContent({ list, tags, isOwn }: LoadedList) {
   const styles = useThemedStyles(buildStyles);
@@ -31,6 +30,7 @@ export function ListContent({ list, tags, isOwn }: LoadedList) {
   const { orderedTags, moveTag } = useTagOrder(list.id, tags);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
+  const renderWindowProps = useRenderWindow(scrollOffset);
   // The default gesture also activates on horizontal movement, which cancels a swipe back.
   const panGesture = useMemo(
     () => Gesture.Pan().activeOffsetY([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE]),
@@ -40,6 +40,7 @@ export function ListContent({ list, tags, isOwn }: LoadedList) {
   return (
     <View style={styles.screen}>
       <ReorderableList
+        {...renderWindowProps}
         ListHeaderComponent={
           <>
             <ListMapPreview listId={list.id} tags={orderedTags} />
@@ -61,11 +62,10 @@ export function ListContent({ list, tags, isOwn }: LoadedList) {
           isOwn ? (
             <ReorderableTagRow index={index} list={list} onMove={moveTag} tag={tag} />
           ) : (
-            <ListTagRow index={index} tag={tag} />
+            <SharedTagRow index={index} tag={tag} />
           )
         }
         shouldUpdateActiveItem
-        windowSize={MOUNTED_SCREEN_COUNT}
       />
       <ListToolbar isOwn={isOwn} list={list} scrollOffset={scrollOffset} />
     </View>

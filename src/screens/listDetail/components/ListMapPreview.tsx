@@ -37,7 +37,7 @@ export const ListMapPreview = memo(function ListMapPreviewContent({
         isInteractive={false}
         onViewportChange={setViewport}
         padding={{
-          top: insets.top + TOOLBAR_HEIGHT,
+          top: insets.top + TOOLBAR_HEIGHT + spacing.space16,
           right: spacing.space16,
           bottom: PANEL_OVERLAP,
           left: spacing.space16,

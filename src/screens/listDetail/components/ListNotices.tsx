@@ -43,7 +43,7 @@ export function ListNotices({ list, isOwn }: ListNoticesProps) {
         <StatusBanner
           hue="neutral"
           icon="map-marker-question-outline"
-          message="Places come back if they're shared with you again."
+          message="Places return if they're shared again."
           title={`${formatQuantity(list.unavailableTagCount, 'place is', 'places are')} no longer available`}
         />
       )}

@@ -94,6 +94,7 @@ function TagStatus({ tag }: Pick<ListTagRowProps, 'tag'>) {
 const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
+    flex: 1,
     flexDirection: 'row',
     gap: spacing.space8,
     paddingLeft: spacing.space12,

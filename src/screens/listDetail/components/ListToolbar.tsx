@@ -12,6 +12,7 @@ import { ViewerMenu } from './ViewerMenu';
 import { MAP_HEIGHT, PANEL_OVERLAP, TOOLBAR_HEIGHT } from './listLayout';
 
 const FADE_DISTANCE = 24;
+const PANEL_TITLE_BOTTOM = 56;
 
 interface ListToolbarProps {
   list: DisplayList;
@@ -24,22 +25,16 @@ export function ListToolbar({ list, isOwn, scrollOffset }: ListToolbarProps) {
   const navigation = useNavigation();
   const styles = useThemedStyles(buildStyles);
   const height = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
-  const fadeEndOffset = MAP_HEIGHT - PANEL_OVERLAP - height;
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      scrollOffset.get(),
-      [fadeEndOffset - FADE_DISTANCE, fadeEndOffset],
-      [0, 1],
-      'clamp',
-    ),
-  }));
+  const mapEndOffset = MAP_HEIGHT - PANEL_OVERLAP - height;
+  const backgroundStyle = useFadeInStyle(scrollOffset, mapEndOffset);
+  const titleStyle = useFadeInStyle(scrollOffset, mapEndOffset + PANEL_TITLE_BOTTOM);
 
   return (
     <>
-      <Animated.View style={[styles.background, { height }, fadeStyle]} />
+      <Animated.View style={[styles.background, { height }, backgroundStyle]} />
       <FloatingToolbar
         center={
-          <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
+          <Animated.View aria-hidden style={[styles.title, titleStyle]}>
             <ThemedText numberOfLines={1} variant="headingMedium">
               {list.name}
             </ThemedText>
@@ -56,6 +51,17 @@ export function ListToolbar({ list, isOwn, scrollOffset }: ListToolbarProps) {
       </FloatingToolbar>
     </>
   );
+}
+
+function useFadeInStyle(scrollOffset: SharedValue<number>, endOffset: number) {
+  return useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [endOffset - FADE_DISTANCE, endOffset],
+      [0, 1],
+      'clamp',
+    ),
+  }));
 }
 
 const buildStyles = ({ colors }: Theme) =>

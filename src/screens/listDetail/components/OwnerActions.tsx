@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListWithTags } from '../../../api/listsApi';
 import { ConfirmationDialog } from '../../../components/common/ConfirmationDialog';
-import { ModalBottomSheet } from '../../../components/common/ModalBottomSheet';
 import { useToast } from '../../../components/common/ToastProvider';
 import { VisibilitySheet } from '../../../components/common/VisibilitySheet';
-import { ListForm } from '../../../components/lists/ListForm';
+import { ListFormSheet } from '../../../components/lists/ListFormSheet';
 import { useListWrite } from '../../../components/lists/useListWrite';
 import { VISIBILITY_APPEARANCE } from '../../../components/tags/tagAppearance';
-import type { ListFields } from '../../../domain/list';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsListOnServer } from '../../../store/listSelectors';
 import { spacing } from '../../../styles/tokens';
@@ -27,10 +25,6 @@ export function OwnerActions({ list, tags }: ListWithTags) {
   const [openPrompt, setOpenPrompt] = useState<'delete' | 'rename' | null>(null);
   const closePrompt = () => setOpenPrompt(null);
   const visibility = VISIBILITY_APPEARANCE[list.visibility];
-
-  function renameList({ name, description }: ListFields) {
-    return runListWrite(setListFields(list.id, { name, description }), closePrompt);
-  }
 
   function deleteList() {
     // Leaving first keeps the screen from requesting the list that has left the store.
@@ -81,21 +75,18 @@ export function OwnerActions({ list, tags }: ListWithTags) {
           tags={tags}
         />
       )}
-      <ModalBottomSheet
+      <ListFormSheet
+        buildWrite={({ name, description }) => setListFields(list.id, { name, description })}
         isVisible={openPrompt === 'rename'}
         onClose={closePrompt}
+        submitLabel="Save"
         title="Rename list"
-      >
-        <ListForm
-          initialValues={{
-            name: list.name,
-            description: list.description ?? '',
-            visibility: list.visibility,
-          }}
-          onSubmit={renameList}
-          submitLabel="Save"
-        />
-      </ModalBottomSheet>
+        values={{
+          name: list.name,
+          description: list.description ?? '',
+          visibility: list.visibility,
+        }}
+      />
       <ConfirmationDialog
         confirmLabel="Delete list"
         isVisible={openPrompt === 'delete'}

@@ -62,18 +62,16 @@ export const ReorderableTagRow = memo(function ReorderableTagRowContent({
   return (
     <View style={styles.row}>
       {isDragged && <View style={styles.draggedBackground} />}
-      <View style={styles.content}>
-        <ListTagRow
-          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-          hasVisibilityIcon={compareVisibility(tag.visibility, list.visibility) < 0}
-          index={index}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-          }
-          onLongPress={openMenu}
-          tag={tag}
-        />
-      </View>
+      <ListTagRow
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        hasVisibilityIcon={compareVisibility(tag.visibility, list.visibility) < 0}
+        index={index}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
+        onLongPress={openMenu}
+        tag={tag}
+      />
       <Pressable
         aria-label={`Reorder ${tag.title}`}
         delayLongPress={DRAG_DELAY_MS}
@@ -105,7 +103,6 @@ const buildStyles = ({ colors, elevations, radii, spacing }: Theme) =>
       borderRadius: radii.radius20,
       marginHorizontal: spacing.space8,
     },
-    content: { flex: 1 },
     handle: {
       alignItems: 'center',
       justifyContent: 'center',

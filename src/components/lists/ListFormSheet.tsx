@@ -3,33 +3,64 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import type { ListFields } from '../../domain/list';
 import { listFormSchema, type ListFormValues, MAX_LIST_NAME_LENGTH } from '../../domain/listForm';
 import { countCharacters } from '../../domain/text';
+import type { AppThunk } from '../../store/storeTypes';
 import { FormTextField } from '../common/FormTextField';
+import { ModalBottomSheet } from '../common/ModalBottomSheet';
 import { TextButton } from '../common/TextButton';
 import { VisibilityOptions } from '../common/VisibilityOptions';
+import { useListWrite } from './useListWrite';
 
-interface ListFormProps {
-  initialValues: ListFormValues;
-  hasVisibilityOptions?: boolean;
+interface ListFormSheetProps<Result> {
+  isVisible: boolean;
+  title: string;
   submitLabel: string;
-  onSubmit: (fields: ListFields) => Promise<void>;
+  values: ListFormValues;
+  hasVisibilityOptions?: boolean;
+  buildWrite: (fields: ListFields) => AppThunk<Promise<Result>>;
+  onSaved?: (result: Result) => void;
+  onClose: () => void;
 }
 
-export function ListForm({
-  initialValues,
-  hasVisibilityOptions = false,
+/** The form outlives the sheet, so typed text is still there after an accidental dismissal. */
+export function ListFormSheet<Result>({
+  isVisible,
+  title,
   submitLabel,
-  onSubmit,
-}: ListFormProps) {
-  const { control, formState, handleSubmit } = useForm({
+  values,
+  hasVisibilityOptions = false,
+  buildWrite,
+  onSaved,
+  onClose,
+}: ListFormSheetProps<Result>) {
+  const runListWrite = useListWrite();
+  const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(listFormSchema),
-    defaultValues: initialValues,
+    values,
   });
   const name = useWatch({ control, name: 'name' });
   const { field: visibilityField } = useController({ control, name: 'visibility' });
-  const submitForm = () => void handleSubmit(onSubmit)();
+
+  const submitForm = handleSubmit(fields =>
+    runListWrite(buildWrite(fields), result => {
+      reset();
+      onClose();
+      onSaved?.(result);
+    }),
+  );
 
   return (
-    <>
+    <ModalBottomSheet
+      footer={
+        <TextButton
+          isBusy={formState.isSubmitting}
+          label={submitLabel}
+          onPress={() => void submitForm()}
+        />
+      }
+      isVisible={isVisible}
+      onClose={onClose}
+      title={title}
+    >
       <FormTextField
         autoFocus
         control={control}
@@ -49,7 +80,6 @@ export function ListForm({
       {hasVisibilityOptions && (
         <VisibilityOptions onSelect={visibilityField.onChange} value={visibilityField.value} />
       )}
-      <TextButton isBusy={formState.isSubmitting} label={submitLabel} onPress={submitForm} />
-    </>
+    </ModalBottomSheet>
   );
 }
