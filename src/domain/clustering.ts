@@ -1,5 +1,5 @@
 import Supercluster, { type ClusterFeature, type PointFeature } from 'supercluster';
-import { type Coordinates, isInsideBbox } from './geometry';
+import { computeDistanceMeters, type Coordinates, isInsideBbox } from './geometry';
 import type { MarkerRegion } from './markerRegion';
 import { getWorldSizePoints, projectPosition, TILE_SIZE_POINTS } from './mercator';
 
@@ -9,11 +9,14 @@ const RESERVED_MARKER_COUNT = 2;
 
 /**
  * `radius` applies at integer zoom levels, so on screen it is between once and twice that value.
- * No map zooms beyond `maxZoom`, so tags at the same coordinates always form a cluster. A
- * `nodeSize` below the default of 64 shortens the index build.
+ * No map zooms beyond `maxZoom`, so tags at the same coordinates always form a cluster.
  */
-export const CLUSTER_OPTIONS = { radius: 36, extent: TILE_SIZE_POINTS, maxZoom: 22, nodeSize: 16 };
-const MERGE_RADIUS_POINTS = 42;
+export const CLUSTER_OPTIONS = { radius: 42, extent: TILE_SIZE_POINTS, maxZoom: 22 };
+/** A pin is drawn above its position, so it needs more vertical than horizontal room. */
+const MERGE_DISTANCE_POINTS = { x: 40, y: 54 };
+/** A few pins stay legible when they partly overlap. */
+const SPARSE_MERGE_DISTANCE_POINTS = { x: 26, y: 26 };
+const MAX_SPARSE_POINT_COUNT = 12;
 
 export interface ClusterPoint extends Coordinates {
   id: string;
@@ -68,13 +71,15 @@ function mergePoints<Point extends ClusterPoint>(
   points: readonly Point[],
   zoom: number,
 ): void {
-  const squaredRadius = (MERGE_RADIUS_POINTS / getWorldSizePoints(zoom)) ** 2;
+  const isSparse = markers.length + points.length <= MAX_SPARSE_POINT_COUNT;
+  const mergeDistance = isSparse ? SPARSE_MERGE_DISTANCE_POINTS : MERGE_DISTANCE_POINTS;
+  const maxDeltaX = mergeDistance.x / getWorldSizePoints(zoom);
+  const maxDeltaY = mergeDistance.y / getWorldSizePoints(zoom);
   const anchors = markers.map(marker => ({ marker, center: projectPosition(marker.position) }));
   for (const point of points) {
     const { x, y } = projectPosition(point);
     const anchor = anchors.find(
-      ({ center }) =>
-        (center.x - x) * (center.x - x) + (center.y - y) * (center.y - y) < squaredRadius,
+      ({ center }) => Math.abs(center.x - x) < maxDeltaX && Math.abs(center.y - y) < maxDeltaY,
     );
     if (anchor) {
       anchor.marker.points.push(point);
@@ -113,4 +118,19 @@ export function listMarkerPoints<Point extends ClusterPoint>(
 ): Point[] {
   const leaves = clusterId === null ? [] : index.getLeaves(clusterId, Infinity);
   return [...leaves.map(leaf => leaf.properties), ...points];
+}
+
+/** For an indexed point this is the nearest indexed cluster, which avoids listing any leaves. */
+export function findPointMarker<Point extends ClusterPoint>(
+  markers: readonly Marker<Point>[],
+  point: Point,
+): Marker<Point> | undefined {
+  const getDistanceMeters = (marker: Marker<Point>) =>
+    computeDistanceMeters(marker.position, point);
+  return (
+    markers.find(marker => marker.points.some(({ id }) => id === point.id)) ??
+    markers
+      .filter(marker => marker.clusterId !== null)
+      .sort((first, second) => getDistanceMeters(first) - getDistanceMeters(second))[0]
+  );
 }

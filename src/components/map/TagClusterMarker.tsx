@@ -13,10 +13,17 @@ const HALO_WIDTH = 5;
 interface TagClusterMarkerProps {
   position: Coordinates;
   tagCount: number;
+  /** Raises the cluster above the selected pin, whose transparent base would take its touches. */
+  hasSelectedTag?: boolean;
   onPress: () => void;
 }
 
-export function TagClusterMarker({ position, tagCount, onPress }: TagClusterMarkerProps) {
+export function TagClusterMarker({
+  position,
+  tagCount,
+  hasSelectedTag = false,
+  onPress,
+}: TagClusterMarkerProps) {
   const { MapMarker } = useServices();
   const theme = useTheme();
   const styles = useThemedStyles(buildStyles);
@@ -29,7 +36,7 @@ export function TagClusterMarker({ position, tagCount, onPress }: TagClusterMark
       width={size}
       height={size}
       anchor="center"
-      zIndex={MARKER_Z_INDEX.cluster}
+      zIndex={hasSelectedTag ? MARKER_Z_INDEX.selectedCluster : MARKER_Z_INDEX.cluster}
       appearanceKey={`${theme.name},${countLabel}`}
       accessibilityLabel={`Group of ${formatQuantity(tagCount, 'tag')}`}
       onPress={onPress}
@@ -45,7 +52,7 @@ export function TagClusterMarker({ position, tagCount, onPress }: TagClusterMark
   );
 }
 
-function getClusterDiameter(tagCount: number): number {
+export function getClusterDiameter(tagCount: number): number {
   if (tagCount < 10) {
     return 36;
   }

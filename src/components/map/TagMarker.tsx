@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Coordinates } from '../../domain/geometry';
 import type { DisplayTagSummary } from '../../domain/tag';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../styles/ThemeProvider';
@@ -9,6 +10,7 @@ import { PhotoImage } from '../common/PhotoImage';
 import { ThemedText } from '../common/ThemedText';
 import { SYNC_STATE_APPEARANCE } from '../tags/tagAppearance';
 import { getPinSize } from './PinShape';
+import { getClusterDiameter } from './TagClusterMarker';
 import { PIN_DIAMETERS, TagPin } from './TagPin';
 import { MARKER_Z_INDEX } from './markerLayers';
 
@@ -19,6 +21,8 @@ interface TagMarkerProps {
   tag: DisplayTagSummary;
   isSelected?: boolean;
   canShowPhoto?: boolean;
+  /** The cluster that contains `tag`. The pin then points at that cluster's upper edge. */
+  cluster?: { position: Coordinates; tagCount: number };
   onPress?: (tagId: string) => void;
 }
 
@@ -31,6 +35,7 @@ export function TagMarker({
   tag,
   isSelected = false,
   canShowPhoto = true,
+  cluster,
   onPress,
 }: TagMarkerProps) {
   const { MapMarker } = useServices();
@@ -44,16 +49,17 @@ export function TagMarker({
   const thumbnail = canShowPhoto && photoStatus !== 'failed' ? tag.thumbnail : null;
   const diameter = getPinDiameter(thumbnail !== null, isSelected);
   const pinSize = getPinSize(diameter);
+  const bottomOffset = cluster ? getClusterDiameter(cluster.tagCount) / 2 : 0;
   const appearance = [theme.name, title, category, visitStatus, syncState, isSelected, diameter];
 
   return (
     <MapMarker
-      position={{ lat: tag.lat, lng: tag.lng }}
+      position={cluster?.position ?? tag}
       width={isSelected ? TITLE_MAX_WIDTH : pinSize.width}
-      height={pinSize.height + (isSelected ? TITLE_HEIGHT : 0)}
+      height={pinSize.height + bottomOffset + (isSelected ? TITLE_HEIGHT : 0)}
       anchor="bottom"
       zIndex={isSelected ? MARKER_Z_INDEX.selectedPin : MARKER_Z_INDEX.pin}
-      appearanceKey={[...appearance, photoKey, photoStatus].join()}
+      appearanceKey={[...appearance, bottomOffset, photoKey, photoStatus].join()}
       accessibilityLabel={describeMarker(tag, isSelected)}
       onPress={onPress && (() => onPress(tag.id))}
     >

@@ -1,1 +1,7 @@
-export const MARKER_Z_INDEX = { devicePosition: 1, pin: 2, cluster: 3, selectedPin: 4 } as const;
+export const MARKER_Z_INDEX = {
+  devicePosition: 1,
+  pin: 2,
+  cluster: 3,
+  selectedPin: 4,
+  selectedCluster: 5,
+} as const;

@@ -23,7 +23,8 @@ export function MapScreen({ route }: MapScreenProps) {
   const insets = useSafeAreaInsets();
   const controller = useMapController(route.params?.focus);
   const [isEditingQuery, setIsEditingQuery] = useState(false);
-  const [cardHeight, setCardHeight] = useState(0);
+  // The map's padding only grows. A padding change can change the results, and with them the card.
+  const [maxCardHeight, setMaxCardHeight] = useState(0);
   const { results, isListVisible } = controller;
   const hasCarousel = !controller.isCarouselHidden && !controller.hasFirstTagPrompt;
   const isMapCovered = isListVisible || isEditingQuery;
@@ -41,7 +42,7 @@ export function MapScreen({ route }: MapScreenProps) {
           carouselTags={hasCarousel ? results.tags : NO_TAGS}
           selectedTagId={controller.selectedTagId}
           shadedArea={getShadedArea(results)}
-          cardHeight={cardHeight}
+          cardHeight={maxCardHeight}
           onViewportChange={controller.handleViewportChange}
           onPress={controller.toggleCarousel}
           onLongPress={controller.createTagAt}
@@ -67,7 +68,10 @@ export function MapScreen({ route }: MapScreenProps) {
             {isListVisible ? (
               <ResultsList controller={controller} />
             ) : (
-              <MapControls controller={controller} onCardHeightChange={setCardHeight} />
+              <MapControls
+                controller={controller}
+                onCardHeightChange={height => setMaxCardHeight(Math.max(maxCardHeight, height))}
+              />
             )}
           </>
         )}

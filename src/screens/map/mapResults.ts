@@ -80,7 +80,7 @@ export function hasPartialFailure({ mode, status, tags }: MapResults): boolean {
 
 export function getResultAppearance({ mode, status }: MapResults, index: number): ResultAppearance {
   return {
-    rank: mode === 'popular' && status === 'ready' ? index + 1 : undefined,
+    rank: mode === 'popular' && status !== 'loading' ? index + 1 : undefined,
     variant: mode === 'search' ? 'search' : 'browse',
   };
 }

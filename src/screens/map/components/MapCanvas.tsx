@@ -12,6 +12,7 @@ import type { DisplayTagSummary } from '../../../domain/tag';
 import { ClusterSheet } from './ClusterSheet';
 import { MarkerLayer } from './MarkerLayer';
 import { ShadedArea } from './ShadedArea';
+import { StatusBarScrim } from './StatusBarScrim';
 
 // The padding ignores controls that come and go, so that they do not change the viewport.
 const TOP_CONTROLS_HEIGHT = 150;
@@ -82,6 +83,7 @@ export const MapCanvas = memo(function MapCanvasContent({
           onClusterPress={expandCluster}
         />
       </ThemedMapView>
+      <StatusBarScrim />
       {coLocatedTags && (
         <ClusterSheet
           tags={coLocatedTags}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { TagClusterMarker } from '../../../components/map/TagClusterMarker';
 import { TagMarker } from '../../../components/map/TagMarker';
-import type { Marker } from '../../../domain/clustering';
+import { findPointMarker, type Marker } from '../../../domain/clustering';
 import type { Coordinates } from '../../../domain/geometry';
 import type { DisplayTagSummary } from '../../../domain/tag';
 import { listPinPoints } from '../../../domain/visiblePoints';
@@ -30,12 +30,13 @@ export function MarkerLayer({
   const pinTags = listPinPoints(markers, center);
   const photoTags = new Set(pinTags.slice(0, MAX_PHOTO_MARKER_COUNT - 1));
 
-  // A tag that the user selected gets a pin above its cluster. The first card's tag does not.
-  const selectedTag = carouselTags.find(tag => tag.id === selectedTagId);
-  if (selectedTag && !pinTags.some(tag => tag.id === selectedTagId)) {
+  // The tag of the current card always has a pin, even when it is part of a cluster.
+  const selectedTag = carouselTags.find(tag => tag.id === selectedTagId) ?? carouselTags[0];
+  const selectedMarker = selectedTag && findPointMarker(markers, selectedTag);
+  const selectedCluster = selectedMarker?.tagCount === 1 ? undefined : selectedMarker;
+  if (selectedTag && selectedCluster) {
     pinTags.push(selectedTag);
   }
-  const highlightedTagId = (selectedTag ?? carouselTags[0])?.id;
 
   // A native map removes and adds each child that changes its index, so the order must be stable.
   pinTags.sort((first, second) => (first.id < second.id ? -1 : 1));
@@ -49,6 +50,7 @@ export function MarkerLayer({
             key={cluster.clusterId ?? cluster.points[0]?.id}
             position={cluster.position}
             tagCount={cluster.tagCount}
+            hasSelectedTag={cluster === selectedCluster}
             onPress={() => onClusterPress(cluster)}
           />
         ))}
@@ -56,8 +58,9 @@ export function MarkerLayer({
         <CurrentTagMarker
           key={tag.id}
           tag={tag}
-          isSelected={tag.id === highlightedTagId}
-          canShowPhoto={tag.id === highlightedTagId || photoTags.has(tag)}
+          isSelected={tag.id === selectedTag?.id}
+          canShowPhoto={tag.id === selectedTag?.id || photoTags.has(tag)}
+          cluster={tag.id === selectedTag?.id ? selectedCluster : undefined}
           onPress={onTagPress}
         />
       ))}
@@ -69,6 +72,7 @@ interface CurrentTagMarkerProps {
   tag: DisplayTagSummary;
   isSelected: boolean;
   canShowPhoto: boolean;
+  cluster: Marker<DisplayTagSummary> | undefined;
   onPress: (tag: DisplayTagSummary) => void;
 }
 

@@ -1,5 +1,9 @@
+import { useWindowDimensions } from 'react-native';
 import { ToggleChip } from '../../../components/common/ToggleChip';
 import type { MapController } from '../hooks/useMapController';
+
+/** On a narrower screen, two full-size chips and "+" do not fit in one row. */
+const MIN_FULL_SIZE_WIDTH = 350;
 
 interface ModeChipsProps {
   controller: MapController;
@@ -7,7 +11,8 @@ interface ModeChipsProps {
 
 export function ModeChips({ controller }: ModeChipsProps) {
   const { mode, positionRequest, isListVisible, toggleNear, togglePopular } = controller;
-  const variant = isListVisible ? 'chip' : 'mode';
+  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
+  const variant = isListVisible || isNarrow ? 'chip' : 'mode';
   return (
     <>
       <ToggleChip

@@ -8,16 +8,14 @@ import { spacing } from '../../../styles/tokens';
 import { SUGGESTION_TILE_SIZE, SuggestionRow, SuggestionRowsSkeleton } from './SuggestionRow';
 import { SuggestionSection } from './SuggestionSection';
 
-// With more rows, the keyboard would cover all of "Your tags".
-const MAX_PLACE_COUNT = 3;
-
 interface PlaceSuggestionsProps {
   text: string;
   bias: Coordinates | null;
+  maxCount?: number;
   onPress: (area: SearchArea) => void;
 }
 
-export function PlaceSuggestions({ text, bias, onPress }: PlaceSuggestionsProps) {
+export function PlaceSuggestions({ text, bias, maxCount, onPress }: PlaceSuggestionsProps) {
   const { status, places } = usePlaceSuggestions(text, bias);
 
   if (status === 'offline') {
@@ -37,7 +35,7 @@ export function PlaceSuggestions({ text, bias, onPress }: PlaceSuggestionsProps)
   return (
     <SuggestionSection title="Places">
       {places.length === 0 && <SuggestionRowsSkeleton />}
-      {places.slice(0, MAX_PLACE_COUNT).map(area => (
+      {places.slice(0, maxCount).map(area => (
         <SuggestionRow
           key={`${area.label},${area.bbox.join()}`}
           tile={<IconTile icon="map-marker-radius" hue="neutral" size={SUGGESTION_TILE_SIZE} />}

@@ -14,16 +14,16 @@ export function usePopularResults(
 ): PopularResults {
   const isOnline = useAppSelector(selectIsOnline);
   const query = useListPopularTagsQuery(bbox ? { bbox, filters } : skipToken);
-  const { data = NO_TAGS } = query;
+  const { currentData = NO_TAGS, data: lastData = NO_TAGS } = query;
   const status = getResultsStatus(query, isOnline);
 
   const tags = useMemo(() => {
     if (status === 'loading' && bbox) {
       // The pins of the previous ranking stay while the next one loads.
-      return filterTags(data, filters, viewer).filter(tag => isInsideBbox(tag, bbox));
+      return filterTags(lastData, filters, viewer).filter(tag => isInsideBbox(tag, bbox));
     }
-    return status === 'ready' ? data : NO_TAGS;
-  }, [status, bbox, data, filters, viewer]);
+    return status === 'offline' ? NO_TAGS : currentData;
+  }, [status, bbox, currentData, lastData, filters, viewer]);
 
   return { mode: 'popular', status, tags, retry: () => void query.refetch() };
 }

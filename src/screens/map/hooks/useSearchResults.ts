@@ -48,7 +48,7 @@ export function useSearchResults(search: SearchMode | null, filters: TagFilters)
   const hasGeocoderFailed = isAreaPending && placeSearch.status === 'offline';
   const status = hasGeocoderFailed ? 'offline' : getResultsStatus(query, isOnline);
   const tags = useMemo(
-    () => (status === 'ready' && pages ? pages.flatMap(page => page.tags) : NO_TAGS),
+    () => (status !== 'offline' && pages ? pages.flatMap(page => page.tags) : NO_TAGS),
     [status, pages],
   );
 
