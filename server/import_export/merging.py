@@ -3,6 +3,7 @@
 from common.geometry import Coordinates
 from common.text import fold_text
 from import_export.parsed_file import ParsedFile, ParsedPlace
+from tags.models import MAX_NOTE_LENGTH
 
 
 def build_fingerprint(title: str, position: Coordinates) -> str:
@@ -51,7 +52,7 @@ def merge_place(*, source: ParsedPlace, target: ParsedPlace) -> None:
     target.created_at = target.created_at or source.created_at
     if target.category is None:
         target.category, target.subcategory = source.category, source.subcategory
-    if source.note not in target.note:
+    if len(target.note) <= MAX_NOTE_LENGTH and source.note not in target.note:
         target.note = f"{target.note}\n{source.note}".strip()
     target.labels += source.labels
     target.notice_codes += source.notice_codes

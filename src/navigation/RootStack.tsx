@@ -4,6 +4,7 @@ import { MagicLinkSentScreen } from '../screens/auth/MagicLinkSentScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { BlockedUsersScreen } from '../screens/blockedUsers/BlockedUsersScreen';
+import { ImportDetailScreen } from '../screens/import/ImportDetailScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { AddPlacesScreen } from '../screens/listDetail/AddPlacesScreen';
 import { ListDetailScreen } from '../screens/listDetail/ListDetailScreen';
@@ -55,6 +56,7 @@ export function RootStack() {
           <Stack.Screen component={PasswordScreen} name="Password" />
           <Stack.Screen component={BlockedUsersScreen} name="BlockedUsers" />
           <Stack.Screen component={ImportScreen} name="Import" />
+          <Stack.Screen component={ImportDetailScreen} name="ImportDetail" />
           <Stack.Screen component={DeleteAccountScreen} name="DeleteAccount" />
         </Stack.Group>
       ) : (

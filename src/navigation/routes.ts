@@ -31,6 +31,7 @@ export type RootStackParamList = {
   BlockedUsers: undefined;
   DeleteAccount: undefined;
   Import: undefined;
+  ImportDetail: { importId: string };
 };
 
 declare global {

@@ -30,6 +30,7 @@ def read_document(content: bytes, file_name: str) -> ParsedFile:
     try:
         text = content.decode()
     except UnicodeDecodeError as error:
-        raise InvalidEncodingError from error
+        # Two NUL bytes in a row occur in photos and other binary files, but not in UTF-16 text.
+        raise (UnsupportedFormatError if b"\0\0" in content else InvalidEncodingError) from error
     read_text = read_geojson if _JSON_START.match(text.lstrip()) else read_csv
     return read_text(text, default_list_name)

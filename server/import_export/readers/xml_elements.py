@@ -11,7 +11,7 @@ from import_export.parsed_file import check_place_count
 from import_export.readers.places import NamedValues
 
 _LINE_BREAK_TAG = re.compile(r"<br ?/?>|</(?:p|div|li|tr|h\d)>", re.IGNORECASE)
-_LINK_ELEMENT = re.compile(r'<a [^<>]*href="([^"<>]+)"[^<>]*>([^<]*)</a>', re.IGNORECASE)
+_LINK_ELEMENT = re.compile(r'<a (?>[^<>]*?href=")([^"<>]+)"[^<>]*>([^<]*)</a>', re.IGNORECASE)
 _IMAGE_TAG = re.compile(r"<img [^<>]*>", re.IGNORECASE)
 # Only known tags are removed, because a plain-text note can contain "<ask for Mia>".
 _FORMATTING_TAG = re.compile(

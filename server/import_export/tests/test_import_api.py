@@ -6,6 +6,7 @@ from django.utils import timezone
 from kombu.exceptions import OperationalError
 
 from accounts.tests.factories import UserFactory
+from common.tests.images import build_image_file
 from import_export.errors import MAX_FILE_BYTES, MAX_PLACE_COUNT
 from import_export.models import Import
 from import_export.tasks import purge_expired_imports
@@ -115,6 +116,7 @@ def test_history_lists_only_own_confirmed_imports(user, user_client):
         pytest.param(build_zip({"a.csv": build_csv(9)})[:60], "malformed_file", id="truncated ZIP"),
         pytest.param('{"name": "Uno"}', "unsupported_format", id="other JSON"),
         pytest.param("<html></html>", "unsupported_format", id="other XML"),
+        pytest.param(build_image_file().read(), "unsupported_format", id="photo"),
         pytest.param(build_zip({"xl/workbook.xml": "<a/>"}), "unsupported_format", id="other ZIP"),
     ],
 )
