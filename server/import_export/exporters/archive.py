@@ -12,9 +12,9 @@ from accounts.models import User
 from friendships.models import Block
 from friendships.visibility import load_viewer
 from import_export.exporters.geojson import generate_geojson, get_archive_path
-from import_export.exporters.records import get_own_tags, iterate_tags
+from import_export.exporters.records import iterate_in_pages
 from lists.models import Save
-from tags.models import PhotoSize
+from tags.models import Photo, PhotoSize
 from tags.selectors import build_visible_tag_condition
 
 
@@ -58,9 +58,8 @@ def _iterate_image_paths(owner: User) -> Iterator[tuple[str, str]]:
     """Yield the path of each image in the archive and in storage."""
     if owner.avatar.name:
         yield "avatar.jpg", owner.avatar.name
-    for tag in iterate_tags(get_own_tags(owner).prefetch_related("photos")):
-        for photo in tag.photos.all():
-            yield get_archive_path(photo), photo.get_file_path(PhotoSize.FULL)
+    for photo in iterate_in_pages(Photo.objects.filter(owner=owner, tag__isnull=False)):
+        yield get_archive_path(photo), photo.get_file_path(PhotoSize.FULL)
 
 
 def _serialize_account(owner: User) -> dict[str, Any]:

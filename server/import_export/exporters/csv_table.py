@@ -7,7 +7,7 @@ from collections.abc import Iterable, Iterator
 from accounts.models import User
 from import_export.exporters.records import (
     get_own_tags,
-    iterate_tags,
+    iterate_in_pages,
     serialize_lists,
     serialize_tag,
 )
@@ -23,7 +23,7 @@ def generate_csv(owner: User) -> Iterator[bytes]:
 
     # Excel reads a file as UTF-8 only when it starts with a byte order mark.
     yield codecs.BOM_UTF8 + _encode_row([*serialize_tag(Tag()), "lists"])
-    for tag in iterate_tags(get_own_tags(owner)):
+    for tag in iterate_in_pages(get_own_tags(owner)):
         values = serialize_tag(tag) | {
             "labels": ", ".join(tag.labels),
             "lists": "\n".join(list_names_by_tag_id[str(tag.id)]),

@@ -5,7 +5,7 @@ from typing import Any
 from accounts.models import User
 from import_export.exporters.records import (
     get_own_tags,
-    iterate_tags,
+    iterate_in_pages,
     serialize_lists,
     serialize_tag,
 )
@@ -18,7 +18,7 @@ def generate_geojson(owner: User, *, has_photo_paths: bool = False) -> Iterator[
     if has_photo_paths:
         tags = tags.prefetch_related("photos")
     yield b'{"type": "FeatureCollection", "features": ['
-    for index, tag in enumerate(iterate_tags(tags)):
+    for index, tag in enumerate(iterate_in_pages(tags)):
         feature = _build_feature(tag)
         if has_photo_paths:
             feature["properties"]["photos"] = list(map(get_archive_path, tag.photos.all()))

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from xml.sax.saxutils import escape
 
 from accounts.models import User
-from import_export.exporters.records import get_own_tags, iterate_tags, serialize_tag
+from import_export.exporters.records import get_own_tags, iterate_in_pages, serialize_tag
 from lists.models import TagList
 from tags.models import Tag
 
@@ -31,7 +31,7 @@ def generate_kml(owner: User) -> Iterator[bytes]:
         list_tags = tags.filter(saves__tag_list=tag_list).order_by("saves__sort_index")
         yield from map(_encode_placemark, list_tags)
         yield b"</Folder>\n"
-    yield from map(_encode_placemark, iterate_tags(tags.exclude(saves__tag_list__owner=owner)))
+    yield from map(_encode_placemark, iterate_in_pages(tags.exclude(saves__tag_list__owner=owner)))
     yield b"</Document></kml>\n"
 
 

@@ -7,21 +7,21 @@ from typing import Any
 from django.db.models import QuerySet
 
 from accounts.models import User
-from common.pagination import CreationCursor, filter_newest_first
+from common.pagination import CreationCursor, ModelT, filter_newest_first
 from lists.models import Save, TagList
 from tags.models import Tag
 
-TAG_PAGE_SIZE = 500
+PAGE_SIZE = 100
 
 
 def get_own_tags(owner: User) -> QuerySet[Tag]:
     return Tag.objects.filter(owner=owner).defer("field_edit_times", "location", "search_vector")
 
 
-def iterate_tags(tags: QuerySet[Tag]) -> Iterator[Tag]:
-    """Read `tags` in pages. A database cursor would hold a connection for the whole download."""
+def iterate_in_pages(records: QuerySet[ModelT]) -> Iterator[ModelT]:
+    """A database cursor over `records` would hold a connection for the whole download."""
     cursor = None
-    while page := list(filter_newest_first(tags, cursor)[:TAG_PAGE_SIZE]):
+    while page := list(filter_newest_first(records, cursor)[:PAGE_SIZE]):
         yield from page
         cursor = CreationCursor(page[-1].created_at, page[-1].id)
 

@@ -42,7 +42,7 @@ def test_geojson_properties_use_the_field_names_of_a_tag(user, user_client):
 
 
 def test_export_spans_several_pages_of_tags(user, user_client, monkeypatch):
-    monkeypatch.setattr("import_export.exporters.records.TAG_PAGE_SIZE", 2)
+    monkeypatch.setattr("import_export.exporters.records.PAGE_SIZE", 2)
     tags = TagFactory.create_batch(5, owner=user, created_at="2025-05-01T10:00Z")
 
     rows = download_csv_rows(user_client)

@@ -5,7 +5,10 @@ import type { ImportDetail } from '../../../api/generated';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { TextButton } from '../../../components/common/TextButton';
 import { ThemedText } from '../../../components/common/ThemedText';
-import { ScreenIntroduction, type ScreenIntroductionProps } from '../../../components/layout/ScreenIntroduction';
+import {
+  ScreenIntroduction,
+  type ScreenIntroductionProps,
+} from '../../../components/layout/ScreenIntroduction';
 import { ScreenScaffold } from '../../../components/layout/ScreenScaffold';
 import { formatQuantity } from '../../../domain/formatting';
 import { useAppDispatch } from '../../../store/hooks';
@@ -83,7 +86,9 @@ function describeResult(
     return { icon: 'map-marker-plus-outline', title: 'Ready for your pins' };
   }
   const title =
-    importedCount > 0 ? `${formatQuantity(importedCount, 'place')} imported` : 'Your lists are up to date';
+    importedCount > 0
+      ? `${formatQuantity(importedCount, 'place')} imported`
+      : 'Your lists are up to date';
   return { icon: 'check-circle-outline', hue: 'success', title };
 }
 

@@ -1,5 +1,5 @@
-import { importsApi, useGetImportQuery } from '../../../api/importsApi';
 import type { ImportDetail } from '../../../api/generated';
+import { importsApi, useGetImportQuery } from '../../../api/importsApi';
 
 const POLLING_INTERVAL_MS = 1000;
 
