@@ -7,7 +7,7 @@ from django.db import transaction
 from accounts.models import User
 from accounts.users import lock_active_user
 from common.files import delete_files_on_commit
-from common.images import decode_image, encode_jpeg
+from common.images import convert_image
 
 AVATAR_EDGE_PIXELS = 512
 
@@ -17,7 +17,7 @@ def get_avatar_directory(user_id: UUID) -> str:
 
 
 def replace_avatar(*, user: User, file: File) -> User:
-    jpeg_file = encode_jpeg(decode_image(file, AVATAR_EDGE_PIXELS), AVATAR_EDGE_PIXELS)
+    [jpeg_file] = convert_image(file, [AVATAR_EDGE_PIXELS]).jpeg_files
     with transaction.atomic():
         user = delete_avatar(user=user)
         storage_path = f"{get_avatar_directory(user.id)}/{uuid.uuid4().hex}.jpg"
