@@ -1,6 +1,7 @@
 import type { Device } from '../support/Device';
 import { expect, test } from '../support/fixtures';
 import { chooseImportFile, openImportScreen } from '../support/importScreen';
+import { locateResult, submitSearch } from '../support/mapScreen';
 
 const SPREADSHEET = [
   'Name;Latitude;Longitude;Note',
@@ -43,10 +44,9 @@ test('an imported tag is found by search', async ({ createUser, openApp }) => {
   await page.getByRole('button', { name: 'See your lists' }).click();
   await device.openTab('Map');
 
-  await page.getByRole('searchbox').fill('piza in Milan');
-  await page.keyboard.press('Enter');
+  await submitSearch(page, 'piza in Milan');
 
-  await expect(page.getByRole('button', { name: 'Pizzeria Rossa', exact: true })).toBeVisible();
+  await expect(locateResult(page, 'Pizzeria Rossa')).toBeVisible();
 });
 
 test('a row without coordinates can be located after a restart', async ({

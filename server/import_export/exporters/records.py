@@ -2,23 +2,25 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
-from typing import Any
+from typing import Any, TypeVar
 
 from django.db.models import QuerySet
 
 from accounts.models import User
-from common.pagination import CreationCursor, ModelT, filter_newest_first
+from common.pagination import CreationCursor, filter_newest_first
 from lists.models import Save, TagList
 from tags.models import Tag
 
 PAGE_SIZE = 100
+
+RecordT = TypeVar("RecordT", Photo, Tag)
 
 
 def get_own_tags(owner: User) -> QuerySet[Tag]:
     return Tag.objects.filter(owner=owner).defer("field_edit_times", "location", "search_vector")
 
 
-def iterate_in_pages(records: QuerySet[ModelT]) -> Iterator[ModelT]:
+def iterate_in_pages(records: QuerySet[RecordT]) -> Iterator[RecordT]:
     """A database cursor over `records` would hold a connection for the whole download."""
     cursor = None
     while page := list(filter_newest_first(records, cursor)[:PAGE_SIZE]):

@@ -28,7 +28,7 @@ export const EXPORT_FORMATS: ExportFormat[] = [
       icon: 'code-json',
       hue: 'historical',
       title: 'GeoJSON',
-      description: 'Best for importing into Pinfolio',
+      description: 'Best for importing again',
     },
   },
   {

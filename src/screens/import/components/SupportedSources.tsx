@@ -6,13 +6,13 @@ const SOURCES: CaptionedRowProps[] = [
     icon: 'google-maps',
     hue: 'accent',
     title: 'Google Maps',
-    caption: 'Your Takeout ZIP, or a My Maps KML',
+    caption: 'Takeout ZIP or My Maps KML',
   },
   {
     icon: 'map-marker-multiple-outline',
     hue: 'historical',
     title: 'Mapstr',
-    caption: 'The ZIP or GeoJSON of your export',
+    caption: 'Your ZIP or GeoJSON export',
   },
   {
     icon: 'compass-outline',
