@@ -40,7 +40,11 @@ test('row menu after scrolling', async ({ logInSeedUser, openApp, saveScreenshot
   const device = await openApp({ user: await logInSeedUser('alex') });
   await openList(device, 'Chicago for visitors');
 
-  await locateListRows(device.page).last().click({ delay: 800 });
+  await locateListRows(device.page).last().hover();
+  await saveScreenshot(device.page, 'list-detail-scrolled');
+
+  await device.page.mouse.down();
+  await expect(device.page.getByRole('menu')).toBeVisible();
   await saveScreenshot(device.page, 'list-detail-row-menu');
 });
 

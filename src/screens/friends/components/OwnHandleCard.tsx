@@ -24,7 +24,7 @@ export function OwnHandleCard() {
         <ThemedText color="fgSecondary" variant="captionMedium">
           Your handle
         </ThemedText>
-        <ThemedText selectable variant="headingSmall">
+        <ThemedText adjustsFontSizeToFit numberOfLines={1} variant="headingSmall">
           @{handle}
         </ThemedText>
       </View>
