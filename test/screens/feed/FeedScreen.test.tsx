@@ -104,8 +104,9 @@ test('reaching the end loads the next page', async () => {
       ? buildFeedPage('Second page')
       : buildFeedPage('First page', 'page-2'),
   );
-
   await selectSegment('Friends');
+
+  fireEvent(await screen.findByText('First page'), 'endReached');
 
   expect(await screen.findByText('Second page')).toBeOnTheScreen();
 });

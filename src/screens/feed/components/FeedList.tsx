@@ -1,13 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useRefreshControl } from '../../../components/common/useRefreshControl';
 import { TagFeedCard } from '../../../components/tags/TagFeedCard';
 import type { DisplayTag } from '../../../domain/tag';
-
-// FlashList's default would keep a newly added tag above the top edge of the screen.
-const SCROLL_ANCHORING = { disabled: true };
 
 interface FeedListProps {
   tags: DisplayTag[];
@@ -23,31 +19,26 @@ function renderCard({ item }: { item: DisplayTag }) {
 }
 
 export function FeedList({ tags, placeholder, footer, onRefresh, onEndReached }: FeedListProps) {
-  const listRef = useRef<FlashListRef<DisplayTag>>(null);
+  const listRef = useRef<FlatList<DisplayTag>>(null);
   const refreshControl = useRefreshControl(onRefresh);
   useScrollToTop(listRef);
 
-  if (tags.length === 0) {
-    return (
-      <ScrollView contentContainerStyle={styles.placeholder} refreshControl={refreshControl}>
-        {placeholder}
-      </ScrollView>
-    );
-  }
   return (
-    <FlashList
+    <FlatList
+      contentContainerStyle={styles.content}
       data={tags}
-      getItemType={tag => Math.min(tag.photos.length, 3)}
-      keyExtractor={tag => tag.id}
+      initialNumToRender={3}
+      ListEmptyComponent={placeholder}
       ListFooterComponent={footer}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maxToRenderPerBatch={3}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       ref={listRef}
       refreshControl={refreshControl}
       renderItem={renderCard}
+      windowSize={7}
     />
   );
 }
 
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
