@@ -9,7 +9,7 @@ from django.db.models import QuerySet
 from accounts.models import User
 from common.pagination import CreationCursor, filter_newest_first
 from lists.models import Save, TagList
-from tags.models import Tag
+from tags.models import Photo, Tag
 
 PAGE_SIZE = 100
 
