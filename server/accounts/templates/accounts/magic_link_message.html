@@ -27,10 +27,10 @@
                 <table role="presentation" cellpadding="0" cellspacing="0">
                   <tr>
                     <td aria-hidden="true" align="center" width="36" height="36" style="border-radius: 11px; background: #ff7f50; color: #2a1006; font-size: 19px; line-height: 36px">&#9733;</td>
-                    <td class="heading" style="padding-left: 10px; color: #211a15; font-size: 22px; font-weight: 800; letter-spacing: -0.6px">Pinfolio</td>
+                    <td class="heading" style="padding-left: 10px; color: #211a15; font-size: 20px; font-weight: 800; letter-spacing: -0.6px">Pinfolio</td>
                   </tr>
                 </table>
-                <h1 class="heading" style="margin: 32px 0 8px; color: #211a15; font-size: 28px; font-weight: 800; letter-spacing: -0.8px; line-height: 34px">
+                <h1 class="heading" style="margin: 32px 0 8px; color: #211a15; font-size: 24px; font-weight: 800; letter-spacing: -0.6px; line-height: 30px">
                   {% if is_password_reset %}Reset your password{% else %}Your map is one tap away{% endif %}
                 </h1>
                 <p class="text" style="margin: 0 0 24px; color: #5f5449; font-size: 16px; line-height: 24px">

@@ -57,7 +57,7 @@ main {
 }
 
 svg {
-  flex: 1 0 18rem;
+  flex: 1 0 min(18rem, 38dvh);
   width: 100%;
   min-height: 0;
   background: var(--map-land);

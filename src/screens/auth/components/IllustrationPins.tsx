@@ -10,6 +10,7 @@ import type { Theme } from '../../../styles/theme';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 
 const FULL_SIZE_HEIGHT = 190;
+const MIN_HEIGHT = 96;
 const MIN_SCALE = 0.62;
 const MAIN_PIN_DIAMETER = 82;
 const HALO_WIDTH = 16;
@@ -54,7 +55,10 @@ export function IllustrationPins() {
   const mainDiameter = MAIN_PIN_DIAMETER * scale;
 
   return (
-    <View onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.area}>
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.area, height < MIN_HEIGHT && styles.hiddenArea]}
+    >
       {DECORATIVE_PINS.map(({ icon, fillColor, diameter, position, badge }) => (
         <View key={icon} style={[styles.pin, position]}>
           <PinShape diameter={diameter * scale} fillColor={fillColor}>
@@ -91,6 +95,7 @@ export function IllustrationPins() {
 const buildStyles = ({ colors, elevations, radii, spacing }: Theme) =>
   StyleSheet.create({
     area: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+    hiddenArea: { opacity: 0 },
     badgeAnchor: { position: 'absolute', right: 3, top: 3 },
     pin: { position: 'absolute' },
     halo: {

@@ -11,14 +11,14 @@ import { IllustrationPins } from './IllustrationPins';
 /** The form's rounded corners cover this much of the map. */
 export const FORM_OVERLAP = radii.radius28;
 
-const MIN_PIN_AREA_HEIGHT = 104;
+const MIN_VISIBLE_HEIGHT = 16;
 
 /** Takes the height that the form leaves free, and collapses while the keyboard is open. */
 export function MapIllustration() {
   const { isDark } = useTheme();
   const { top: topInset } = useSafeAreaInsets();
   const isCollapsed = useIsKeyboardVisible();
-  const minHeight = topInset + FORM_OVERLAP + (isCollapsed ? 0 : MIN_PIN_AREA_HEIGHT);
+  const minHeight = topInset + FORM_OVERLAP + (isCollapsed ? 0 : MIN_VISIBLE_HEIGHT);
 
   const animatedStyle = useAnimatedStyle(() => {
     const timing = { duration: durations.durationMedium };

@@ -6,6 +6,7 @@ import { ThemedText } from '../../../components/common/ThemedText';
 import { UserAvatar } from '../../../components/common/UserAvatar';
 import { computeTravelStatistics } from '../../../domain/travelStatistics';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useAppSelector } from '../../../store/hooks';
 import { selectOwnTags } from '../../../store/tagSelectors';
 import type { Theme } from '../../../styles/theme';
@@ -21,11 +22,12 @@ interface ProfileCardProps {
 export function ProfileCard({ user, onEditPress }: ProfileCardProps) {
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
+  const isStacked = useIsNarrowWindow() || isLargeText;
   const tags = useAppSelector(selectOwnTags);
   const statistics = useMemo(() => computeTravelStatistics(tags), [tags]);
 
   const names = (
-    <View style={!isLargeText && styles.inlineNames}>
+    <View style={!isStacked && styles.inlineNames}>
       <ThemedText numberOfLines={2} variant="headingLarge">
         {user.displayName}
       </ThemedText>
@@ -39,7 +41,7 @@ export function ProfileCard({ user, onEditPress }: ProfileCardProps) {
     <View style={styles.card}>
       <View style={styles.header}>
         <UserAvatar size={68} user={user} />
-        {!isLargeText && names}
+        {!isStacked && names}
         <TextButton
           accessibilityLabel="Edit profile"
           isCompact
@@ -48,7 +50,7 @@ export function ProfileCard({ user, onEditPress }: ProfileCardProps) {
           variant="secondary"
         />
       </View>
-      {isLargeText && names}
+      {isStacked && names}
       <TravelCounts statistics={statistics} />
       {statistics.placeCount > 0 && <VisitStatusBar statistics={statistics} />}
     </View>

@@ -1,5 +1,6 @@
 import { PreferenceRow } from '../../../components/common/PreferenceRow';
 import { SegmentedControl, type SegmentOption } from '../../../components/common/SegmentedControl';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../../styles/ThemeProvider';
 import type { ThemeName } from '../../../styles/theme';
 import { setTheme } from '../../../sync/profileWrites';
@@ -9,10 +10,12 @@ const THEME_OPTIONS: SegmentOption<ThemeName>[] = [
   { value: 'dark', label: 'Dark', icon: 'weather-night' },
   { value: 'light', label: 'Light', icon: 'white-balance-sunny' },
 ];
+const TEXT_ONLY_OPTIONS = THEME_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 export function ThemeRow() {
   const { name: themeName } = useTheme();
   const writeSetting = useSettingWriter();
+  const options = useIsNarrowWindow() ? TEXT_ONLY_OPTIONS : THEME_OPTIONS;
 
   return (
     <PreferenceRow
@@ -23,7 +26,7 @@ export function ThemeRow() {
           isCompact
           label="Theme"
           onChange={name => writeSetting(setTheme(name))}
-          options={THEME_OPTIONS}
+          options={options}
           value={themeName}
         />
       }
