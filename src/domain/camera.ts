@@ -13,6 +13,8 @@ import { findNearTags } from './nearMe';
 const CO_LOCATION_RADIUS_METERS = 10;
 const MAX_EXPANSION_ZOOM = 19;
 const NEIGHBORHOOD_RADIUS_METERS = 1000;
+/** Few enough tags for most of them to be pins instead of clusters. */
+const NEIGHBORHOOD_TAG_COUNT = 5;
 const MIN_LOCALITY_ZOOM = 7;
 const MIN_PAN_POINTS = 64;
 const MIN_ZOOM_CHANGE = 0.5;
@@ -45,13 +47,13 @@ export function buildExpansionBbox(
   });
 }
 
-/** Returns a box around `origin` and those of `positions` that Near me would find from there. */
+/** Returns a box around `origin` and the nearest few of `positions` in its vicinity. */
 export function buildNeighborhoodBbox(
   origin: Coordinates,
   positions: readonly Coordinates[] = [],
 ): Bbox {
   return buildEnclosingBbox(
-    [origin, ...findNearTags(positions, origin).tags],
+    [origin, ...findNearTags(positions, origin).tags.slice(0, NEIGHBORHOOD_TAG_COUNT)],
     NEIGHBORHOOD_RADIUS_METERS,
   );
 }

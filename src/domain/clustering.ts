@@ -14,9 +14,6 @@ const RESERVED_MARKER_COUNT = 2;
 export const CLUSTER_OPTIONS = { radius: 42, extent: TILE_SIZE_POINTS, maxZoom: 22 };
 /** A pin is drawn above its position, so it needs more vertical than horizontal room. */
 const MERGE_DISTANCE_POINTS = { x: 40, y: 54 };
-/** A few pins stay legible when they partly overlap. */
-const SPARSE_MERGE_DISTANCE_POINTS = { x: 26, y: 26 };
-const MAX_SPARSE_POINT_COUNT = 12;
 
 export interface ClusterPoint extends Coordinates {
   id: string;
@@ -71,10 +68,8 @@ function mergePoints<Point extends ClusterPoint>(
   points: readonly Point[],
   zoom: number,
 ): void {
-  const isSparse = markers.length + points.length <= MAX_SPARSE_POINT_COUNT;
-  const mergeDistance = isSparse ? SPARSE_MERGE_DISTANCE_POINTS : MERGE_DISTANCE_POINTS;
-  const maxDeltaX = mergeDistance.x / getWorldSizePoints(zoom);
-  const maxDeltaY = mergeDistance.y / getWorldSizePoints(zoom);
+  const maxDeltaX = MERGE_DISTANCE_POINTS.x / getWorldSizePoints(zoom);
+  const maxDeltaY = MERGE_DISTANCE_POINTS.y / getWorldSizePoints(zoom);
   const anchors = markers.map(marker => ({ marker, center: projectPosition(marker.position) }));
   for (const point of points) {
     const { x, y } = projectPosition(point);

@@ -92,6 +92,14 @@ describe('the first-place prompt', () => {
 
     expect(screen.queryByText(FIRST_TAG_PROMPT)).not.toBeOnTheScreen();
   });
+
+  test('links to Import places', async () => {
+    await renderMap();
+
+    await pressControl('Import places');
+
+    expect(await screen.findByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
+  });
 });
 
 describe('pins and cards', () => {

@@ -1,9 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { ToggleChip } from '../../../components/common/ToggleChip';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { MapController } from '../hooks/useMapController';
-
-/** On a narrower screen, two full-size chips and "+" do not fit in one row. */
-const MIN_FULL_SIZE_WIDTH = 350;
 
 interface ModeChipsProps {
   controller: MapController;
@@ -11,7 +8,7 @@ interface ModeChipsProps {
 
 export function ModeChips({ controller }: ModeChipsProps) {
   const { mode, positionRequest, isListVisible, toggleNear, togglePopular } = controller;
-  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const variant = isListVisible || isNarrow ? 'chip' : 'mode';
   return (
     <>
