@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../styles/ThemeProvider';
 import type { ColorToken, Hue } from '../../styles/colors';
 import type { Theme } from '../../styles/theme';
@@ -10,7 +11,6 @@ import { ScalePressable } from './ScalePressable';
 import { ThemedText } from './ThemedText';
 
 const SEGMENT_HEIGHT = 36;
-const NARROW_WINDOW_WIDTH = 360;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
   const { colors } = useTheme();
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
-  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrowWindow = useIsNarrowWindow();
   const hasEqualWidths = !isCompact && !isLargeText && !isNarrowWindow;
 
   const track = (

@@ -23,6 +23,8 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const styles = useThemedStyles(buildStyles);
 
+  const sideStyle = [styles.side, Boolean(headerRight) && styles.wideSide];
+
   if (variant === 'tab') {
     return (
       <View style={styles.header}>
@@ -35,7 +37,7 @@ export function ScreenHeader({
   }
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <CircleIconButton
           icon={variant === 'modal' ? 'close' : 'arrow-left'}
           label={variant === 'modal' ? 'Close' : 'Back'}
@@ -47,7 +49,7 @@ export function ScreenHeader({
           {title}
         </ThemedText>
       )}
-      <View style={[styles.side, styles.rightSide]}>{headerRight}</View>
+      <View style={[sideStyle, styles.rightSide]}>{headerRight}</View>
     </View>
   );
 }
@@ -65,7 +67,8 @@ const buildStyles = ({ spacing }: Theme) =>
     },
     tabTitle: { flex: 1 },
     title: { flexShrink: 1 },
+    side: { flexDirection: 'row', gap: spacing.space8, minWidth: 44 },
     // minWidth exceeds the width of a compact button, so both sides match and center the title.
-    side: { flexDirection: 'row', gap: spacing.space8, minWidth: 72 },
+    wideSide: { minWidth: 72 },
     rightSide: { justifyContent: 'flex-end' },
   });
