@@ -26,7 +26,15 @@ export function setListFields(
   listId: string,
   fields: Partial<ListFields>,
 ): AppThunk<Promise<void>> {
-  return updateListRecord(listId, (record, userData) => editFields(userData, record, fields));
+  return updateListRecord(listId, (record, userData) => {
+    const editedRecord = editFields(userData, record, fields);
+    // A creation omits the order, and the server then ignores any edit that is older than the
+    // creation's `updatedAt`. So until then the order must be the last edit.
+    const orderEdit = record.edits.find(edit => edit.values.tagIds);
+    return orderEdit && !record.isOnServer
+      ? appendEdit(userData, editedRecord, orderEdit.values)
+      : editedRecord;
+  });
 }
 
 /** Sets the order only: it neither adds nor removes a tag. */

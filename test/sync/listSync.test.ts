@@ -96,6 +96,20 @@ test('the order is sent after the saves that it refers to', async () => {
   expect(writes.slice(-2).map(request => request.path)).toEqual(['/saves', `/lists/${listId}`]);
 });
 
+test('the order of a list that is renamed before its first sync is not older than its creation', async () => {
+  const { api, device } = await createSignedInDevice();
+  await device.setOnline(false);
+  const listId = await device.dispatch(addList(buildListFields()));
+  const tagId = await device.addTag({}, { listIds: [listId] });
+  await device.dispatch(reorderList(listId, [tagId]));
+  await device.dispatch(setListFields(listId, { name: 'Milan' }));
+
+  await device.setOnline(true);
+
+  const orderRequest = api.getRequests('PATCH /lists/:id').find(({ body }) => body.tagIds);
+  expect(orderRequest?.body.updatedAt).toBe(api.getRequests('POST /lists')[0].body.updatedAt);
+});
+
 test('a save waits for its unsent tag', async () => {
   const { api, device, listId } = await createDeviceWithList();
   api.setError('POST /tags', { status: 500 });
