@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../components/common/ChipRow';
 import { Spinner } from '../../../components/common/Spinner';
 import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
@@ -40,7 +39,7 @@ export function ResultsList({ controller }: ResultsListProps) {
       )}
       {!notice && !hasTags && <TagListItemSkeleton />}
       {hasTags && (
-        <FlashList
+        <FlatList
           // Another result set starts at its first row.
           key={JSON.stringify([results.mode, filters])}
           data={results.tags}
@@ -51,7 +50,7 @@ export function ResultsList({ controller }: ResultsListProps) {
           ListHeaderComponent={<ResultsListHeader controller={controller} />}
           ListFooterComponent={results.loadMore && <Spinner label="Loading more" />}
           ListFooterComponentStyle={styles.footer}
-          maintainVisibleContentPosition={{ disabled: true }}
+          windowSize={7}
           onEndReached={results.loadMore}
           contentContainerStyle={styles.rows}
         />
