@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
 import { useListFriendshipsQuery } from '../../../api/friendshipsApi';
 import type { Friendship } from '../../../api/generated';
 import { QueryErrorPlaceholder } from '../../../components/common/QueryErrorPlaceholder';
@@ -13,19 +14,18 @@ import { spacing } from '../../../styles/tokens';
 import { FriendshipRow } from './FriendshipRow';
 import { OwnHandleCard } from './OwnHandleCard';
 
-type SectionItem =
-  { type: 'heading'; title: string; count: number } | { type: 'row'; friendship: Friendship };
-
 export function FriendshipSections() {
   const friendshipsQuery = useListFriendshipsQuery();
   const { incomingRequests, sentRequests, friends } = useFriendshipGroups();
   const refreshControl = useRefreshControl(friendshipsQuery.refetch);
+  const listRef = useRef<SectionList<Friendship, { key: string }>>(null);
+  useScrollToTop(listRef);
 
-  const items = [
-    ...buildSection('Requests', incomingRequests),
-    ...buildSection('Sent', sentRequests),
-    ...buildSection('Your friends', friends),
-  ];
+  const sections = [
+    { key: 'Requests', data: incomingRequests },
+    { key: 'Sent', data: sentRequests },
+    { key: 'Your friends', data: friends },
+  ].filter(section => section.data.length > 0);
 
   function renderPlaceholder() {
     if (friendshipsQuery.data) {
@@ -44,55 +44,33 @@ export function FriendshipSections() {
     );
   }
 
-  if (items.length === 0) {
-    return (
-      <ScrollView
-        contentContainerStyle={styles.emptyContent}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-      >
-        <OwnHandleCard />
-        {renderPlaceholder()}
-      </ScrollView>
-    );
-  }
-
   return (
-    <FlashList
+    <SectionList
+      ListEmptyComponent={renderPlaceholder()}
       ListHeaderComponent={
         <>
-          <OfflineActionsBanner message="Reconnect to add or remove friends." />
+          {friendshipsQuery.data && (
+            <OfflineActionsBanner message="Reconnect to add or remove friends." />
+          )}
           <OwnHandleCard />
         </>
       }
       contentContainerStyle={styles.content}
-      data={items}
-      getItemType={item => item.type}
-      keyExtractor={item => (item.type === 'row' ? item.friendship.id : item.title)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      ref={listRef}
       refreshControl={refreshControl}
-      renderItem={renderSectionItem}
+      renderItem={({ item }) => <FriendshipRow friendship={item} />}
+      renderSectionHeader={({ section }) => (
+        <SectionHeading count={section.data.length} style={styles.heading} title={section.key} />
+      )}
+      sections={sections}
+      stickySectionHeadersEnabled={false}
     />
   );
 }
 
-function buildSection(title: string, friendships: Friendship[]): SectionItem[] {
-  const rows = friendships.map<SectionItem>(friendship => ({ type: 'row', friendship }));
-  return rows.length === 0 ? [] : [{ type: 'heading', title, count: rows.length }, ...rows];
-}
-
-function renderSectionItem({ item }: ListRenderItemInfo<SectionItem>) {
-  return item.type === 'row' ? (
-    <FriendshipRow friendship={item.friendship} />
-  ) : (
-    <SectionHeading count={item.count} style={styles.heading} title={item.title} />
-  );
-}
-
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.space8 },
-  emptyContent: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingBottom: spacing.space8 },
   heading: { paddingHorizontal: spacing.space16 },
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { QueryField } from '../../../components/common/QueryField';
 import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
 import { StatusBanner } from '../../../components/common/StatusBanner';
@@ -102,31 +101,27 @@ export function TagPicker({ list }: TagPickerProps) {
       title="Add places"
       variant="modal"
     >
-      {addableTags.length === 0 ? (
-        renderPlaceholder()
-      ) : (
-        <FlashList
-          contentContainerStyle={styles.content}
-          data={addableTags}
-          keyExtractor={tag => tag.id}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item: tag }) => (
-            <TagPickerRow
-              canSelect={!isAtCapacity}
-              isSelected={selectedTags.some(({ id }) => id === tag.id)}
-              onPress={() => toggleTag(tag)}
-              tag={tag}
-            />
-          )}
-        />
-      )}
+      <FlatList
+        ListEmptyComponent={renderPlaceholder()}
+        contentContainerStyle={styles.content}
+        data={addableTags}
+        keyExtractor={tag => tag.id}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item: tag }) => (
+          <TagPickerRow
+            canSelect={!isAtCapacity}
+            isSelected={selectedTags.some(({ id }) => id === tag.id)}
+            onPress={() => toggleTag(tag)}
+            tag={tag}
+          />
+        )}
+      />
     </ScreenScaffold>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.space16, marginTop: spacing.space8 },
-  content: { paddingHorizontal: spacing.space16, paddingVertical: spacing.space8 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.space16, paddingVertical: spacing.space8 },
 });

@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useListListsInfiniteQuery } from '../../../api/listsApi';
 import { loadNextPage } from '../../../api/pagination';
 import { SectionHeading } from '../../../components/common/SectionHeading';
@@ -17,7 +18,10 @@ import { ListGridSkeleton } from './ListGridSkeleton';
 import { SharedListRow } from './SharedListRow';
 import { CELL_PADDING } from './gridLayout';
 
-type GridItem = { type: 'ownList' | 'sharedList'; list: DisplayList } | { type: 'sharedHeading' };
+type GridRow =
+  | { type: 'ownLists'; key: string; lists: DisplayList[] }
+  | { type: 'sharedHeading'; key: string }
+  | { type: 'sharedList'; key: string; list: DisplayList };
 
 interface ListGridProps {
   onCreatePress: () => void;
@@ -34,9 +38,10 @@ export function ListGrid({ onCreatePress }: ListGridProps) {
     void dispatch(syncNow());
     return sharedListsQuery.refetch();
   });
+  const listRef = useRef<FlatList<GridRow>>(null);
+  useScrollToTop(listRef);
 
   const sharedLists = sharedListsQuery.data?.pages.flatMap(page => page.results) ?? [];
-  const items = buildGridItems(ownLists, sharedLists);
   const ownListsPlaceholder = isFirstPullPending ? (
     <ListGridSkeleton />
   ) : (
@@ -48,58 +53,67 @@ export function ListGrid({ onCreatePress }: ListGridProps) {
     />
   );
 
-  if (items.length === 0) {
-    return (
-      <ScrollView
-        contentContainerStyle={[styles.content, styles.emptyContent]}
-        refreshControl={refreshControl}
-      >
-        {ownListsPlaceholder}
-      </ScrollView>
-    );
+  function renderRow(row: GridRow) {
+    switch (row.type) {
+      case 'ownLists':
+        return (
+          <View style={styles.cards}>
+            {row.lists.map(list => (
+              <ListCard
+                key={list.id}
+                list={list}
+                style={[styles.card, { width: `${100 / columnCount}%` }]}
+              />
+            ))}
+          </View>
+        );
+      case 'sharedHeading':
+        return <SectionHeading style={styles.heading} title="Shared by friends" />;
+      case 'sharedList':
+        return <SharedListRow list={row.list} />;
+    }
   }
 
   return (
-    <FlashList
+    <FlatList
       ListHeaderComponent={ownLists.length === 0 ? ownListsPlaceholder : null}
+      ListHeaderComponentStyle={sharedLists.length === 0 && styles.fullHeightHeader}
       contentContainerStyle={styles.content}
-      data={items}
-      getItemType={item => item.type}
-      keyExtractor={item => ('list' in item ? item.list.id : item.type)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      numColumns={columnCount}
+      data={[...buildOwnRows(ownLists, columnCount), ...buildSharedRows(sharedLists)]}
       onEndReached={() => loadNextPage(sharedListsQuery)}
-      overrideItemLayout={(layout, item) => {
-        layout.span = item.type === 'ownList' ? 1 : columnCount;
-      }}
+      ref={listRef}
       refreshControl={refreshControl}
-      renderItem={renderGridItem}
+      renderItem={({ item }) => renderRow(item)}
     />
   );
 }
 
-function buildGridItems(ownLists: DisplayList[], sharedLists: DisplayList[]): GridItem[] {
-  const ownItems = ownLists.map<GridItem>(list => ({ type: 'ownList', list }));
-  const sharedItems = sharedLists.map<GridItem>(list => ({ type: 'sharedList', list }));
-  return sharedItems.length === 0
-    ? ownItems
-    : [...ownItems, { type: 'sharedHeading' }, ...sharedItems];
+/** FlatList's `numColumns` would also apply to the shared lists, which fill the width. */
+function buildOwnRows(lists: DisplayList[], columnCount: number): GridRow[] {
+  const rows: GridRow[] = [];
+  for (let index = 0; index < lists.length; index += columnCount) {
+    rows.push({
+      type: 'ownLists',
+      key: `own-${index}`,
+      lists: lists.slice(index, index + columnCount),
+    });
+  }
+  return rows;
 }
 
-function renderGridItem({ item }: ListRenderItemInfo<GridItem>) {
-  switch (item.type) {
-    case 'ownList':
-      return <ListCard list={item.list} style={styles.card} />;
-    case 'sharedHeading':
-      return <SectionHeading style={styles.heading} title="Shared by friends" />;
-    case 'sharedList':
-      return <SharedListRow list={item.list} />;
-  }
+function buildSharedRows(lists: DisplayList[]): GridRow[] {
+  const rows = lists.map<GridRow>(list => ({ type: 'sharedList', key: list.id, list }));
+  return rows.length === 0 ? [] : [{ type: 'sharedHeading', key: 'sharedHeading' }, ...rows];
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.space16, paddingHorizontal: spacing.space16 - CELL_PADDING },
-  emptyContent: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    paddingBottom: spacing.space16,
+    paddingHorizontal: spacing.space16 - CELL_PADDING,
+  },
+  fullHeightHeader: { flexGrow: 1 },
+  cards: { flexDirection: 'row' },
   card: { paddingHorizontal: CELL_PADDING, paddingVertical: spacing.space8 },
   heading: { paddingHorizontal: CELL_PADDING },
 });

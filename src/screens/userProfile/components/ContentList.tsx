@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
-import { FlatList, type RefreshControlProps, StyleSheet, View } from 'react-native';
+import { FlatList, type RefreshControlProps, StyleSheet } from 'react-native';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { ListCard } from '../../../components/lists/ListCard';
 import { TagResult } from '../../../components/tags/TagResult';
@@ -39,8 +38,8 @@ export function ContentList({
   );
 
   return (
-    <FlashList
-      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+    <FlatList
+      ListEmptyComponent={placeholder}
       ListHeaderComponent={
         <>
           {header}
@@ -60,9 +59,8 @@ export function ContentList({
           {tags.length > 0 && <SectionHeading style={styles.heading} title="Places" />}
         </>
       }
+      contentContainerStyle={styles.content}
       data={tags}
-      keyExtractor={tag => tag.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onTagsEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
@@ -72,9 +70,9 @@ export function ContentList({
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   heading: { paddingHorizontal: spacing.space16 },
   cards: { gap: spacing.space12, paddingHorizontal: spacing.space16, paddingTop: spacing.space8 },
   card: { width: 156 },
   wideCard: { width: 260 },
-  placeholder: { paddingTop: spacing.space24 },
 });
