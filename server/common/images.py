@@ -52,14 +52,14 @@ def convert_image(file: File, max_edges_pixels: Collection[int]) -> ConvertedIma
     """Return one JPEG file for each of `max_edges_pixels`, and the dimensions of the largest."""
 
     def encode_all_sizes() -> ConvertedImage:
-        image = decode_image(file, max(max_edges_pixels))
-        jpeg_files = [encode_jpeg(image, max_edge_pixels) for max_edge_pixels in max_edges_pixels]
+        image = _decode_image(file, max(max_edges_pixels))
+        jpeg_files = [_encode_jpeg(image, max_edge_pixels) for max_edge_pixels in max_edges_pixels]
         return ConvertedImage(image.width, image.height, jpeg_files)
 
     return _conversion_executor.submit(encode_all_sizes).result()
 
 
-def decode_image(file: File, max_edge_pixels: int) -> Image.Image:
+def _decode_image(file: File, max_edge_pixels: int) -> Image.Image:
     """Return `file` as an upright RGB image whose long edge is at most `max_edge_pixels`."""
     if file.size > MAX_IMAGE_BYTES:
         raise FileTooLargeError
@@ -80,7 +80,7 @@ def decode_image(file: File, max_edge_pixels: int) -> Image.Image:
     return image
 
 
-def encode_jpeg(image: Image.Image, max_edge_pixels: int) -> ContentFile:
+def _encode_jpeg(image: Image.Image, max_edge_pixels: int) -> ContentFile:
     resized_image = image.copy()
     resized_image.thumbnail((max_edge_pixels, max_edge_pixels))
     buffer = BytesIO()

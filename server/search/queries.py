@@ -1,5 +1,6 @@
 """Turns a user's keywords into conditions on the vectors of `search.indexing`."""
 
+import sys
 from typing import NamedTuple
 
 from django.db.models import BooleanField, Func, OuterRef, Q, Value
@@ -69,6 +70,7 @@ def _add_synonyms(words: set[str]) -> set[str]:
 
 def _find_prefix_operands(prefix: str) -> set[str]:
     """Return one of two equivalent forms. The index cannot skip ahead within `prefix:*`."""
-    terms = SearchTerm.objects.filter(text__startswith=prefix).values_list("text", flat=True)
-    completions = list(terms[: MAX_LISTED_COMPLETION_COUNT + 1])
+    # With `startswith`, the planner would choose the trigram index, which is far slower here.
+    terms = SearchTerm.objects.filter(text__range=(prefix, prefix + chr(sys.maxunicode)))
+    completions = list(terms.values_list("text", flat=True)[: MAX_LISTED_COMPLETION_COUNT + 1])
     return {f"{prefix}:*"} if len(completions) > MAX_LISTED_COMPLETION_COUNT else set(completions)

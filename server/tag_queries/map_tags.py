@@ -45,23 +45,25 @@ class PerCellSubquery(Subquery):
 
 
 def find_map_tags(scope: TagScope, bbox: Bbox) -> MapSelection:
-    # The first two tiers are read from the owner index, which holds the coordinates too.
+    """Select the pins of `bbox`. A stranger's tag can be up to 2 m outside it."""
+    is_in_view = build_bbox_condition(bbox)
+    # Each tier has only the condition that its index serves. The planner would multiply the
+    # selectivities of two, expect too few rows, and read every match before applying the limit.
+    stranger_tags = scope.select_stranger_tags().filter(build_overlap_condition(bbox))
+    if "subcategory" in scope.field_filters:
+        stranger_tags = stranger_tags.filter(is_in_view)  # For the index tag_public_subcategory.
     tiers = [
-        (scope.select_own_tags(), _sample_newest_per_cell),
-        (scope.select_friend_tags(), _sample_newest_per_cell),
-        (
-            scope.select_stranger_tags().filter(build_overlap_condition(bbox)),
-            _sample_central_per_cell,
-        ),
+        (scope.select_own_tags().filter(is_in_view), _sample_newest_per_cell),
+        (scope.select_friend_tags().filter(is_in_view), _sample_newest_per_cell),
+        (stranger_tags, _sample_central_per_cell),
     ]
     covering = build_covering(bbox, SAMPLE_GRID_LEVELS, MAX_TIER_TAG_COUNT)
     tag_ids: list[UUID] = []
     is_truncated = False
     for tier_tags, sample_per_cell in tiers:
-        tags_in_view = tier_tags.filter(build_bbox_condition(bbox))
-        tier_tag_ids = list(tags_in_view.values_list("id", flat=True)[: MAX_TIER_TAG_COUNT + 1])
+        tier_tag_ids = list(tier_tags.values_list("id", flat=True)[: MAX_TIER_TAG_COUNT + 1])
         if len(tier_tag_ids) > MAX_TIER_TAG_COUNT:
-            tier_tag_ids = sample_per_cell(tags_in_view, covering)
+            tier_tag_ids = sample_per_cell(tier_tags.filter(is_in_view), covering)
             is_truncated = True
         tag_ids += tier_tag_ids
     return MapSelection(tag_ids, is_truncated)

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import Exists, Func, OuterRef, QuerySet, TextField
 
+from accounts.models import Visibility
 from search.database_settings import set_transaction_setting
 from search.models import SearchTerm
 from search.queries import MatchesTsquery
@@ -49,4 +50,9 @@ def _delete_orphan_batch(terms: list[str]) -> None:
 
 def _select_orphans(terms: list[str]) -> QuerySet[SearchTerm]:
     matching_tags = Tag.objects.filter(MatchesTsquery(OuterRef("text")))
-    return SearchTerm.objects.filter(~Exists(matching_tags), text__in=terms)
+    # Public tags and the others have separate indexes.
+    return SearchTerm.objects.filter(
+        ~Exists(matching_tags.filter(visibility=Visibility.PUBLIC)),
+        ~Exists(matching_tags.exclude(visibility=Visibility.PUBLIC)),
+        text__in=terms,
+    )

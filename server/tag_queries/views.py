@@ -40,7 +40,7 @@ class TagCollectionView(TagCreateView):
         query, scope = _parse_query(request, ViewportQuerySerializer)
         selection = find_map_tags(scope, query["bbox"])
         body = {
-            "results": load_pins(scope.viewer, selection.tag_ids),
+            "results": load_pins(scope.viewer, selection.tag_ids, query["bbox"]),
             "next_cursor": None,
             "is_truncated": selection.is_truncated,
         }

@@ -102,7 +102,19 @@ class Tag(SharedRecord):
         indexes = [
             *SharedRecord.Meta.indexes,
             GistIndex(name="tag_location", fields=["location"]),
-            GinIndex(name="tag_search", fields=["search_vector", "cell_ids"], fastupdate=False),
+            GinIndex(
+                name="tag_public_search",
+                fields=["search_vector", "cell_ids"],
+                condition=Q(visibility=Visibility.PUBLIC),
+                fastupdate=False,
+            ),
+            # Only the removal of unused search terms reads this index.
+            GinIndex(
+                name="tag_restricted_search",
+                fields=["search_vector"],
+                condition=~Q(visibility=Visibility.PUBLIC),
+                fastupdate=False,
+            ),
             # The columns after `id` let an ordered scan skip tags without reading their rows.
             models.Index(
                 name="tag_owner_created",
@@ -119,10 +131,11 @@ class Tag(SharedRecord):
                 fields=["-base_score", "id", "lat", "lng", *FILTER_FIELD_NAMES],
                 condition=Q(visibility=Visibility.PUBLIC),
             ),
+            # The null test keeps a query without a subcategory from scanning this whole index.
             models.Index(
                 name="tag_public_subcategory",
                 fields=["subcategory", "lat", "lng", "visit_status"],
-                condition=Q(visibility=Visibility.PUBLIC),
+                condition=Q(visibility=Visibility.PUBLIC, subcategory__isnull=False),
             ),
         ]
 

@@ -347,7 +347,19 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="tag",
             index=django.contrib.postgres.indexes.GinIndex(
-                fastupdate=False, fields=["search_vector", "cell_ids"], name="tag_search"
+                condition=models.Q(("visibility", "public")),
+                fastupdate=False,
+                fields=["search_vector", "cell_ids"],
+                name="tag_public_search",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="tag",
+            index=django.contrib.postgres.indexes.GinIndex(
+                condition=models.Q(("visibility", "public"), _negated=True),
+                fastupdate=False,
+                fields=["search_vector"],
+                name="tag_restricted_search",
             ),
         ),
         migrations.AddIndex(
@@ -393,7 +405,7 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="tag",
             index=models.Index(
-                condition=models.Q(("visibility", "public")),
+                condition=models.Q(("subcategory__isnull", False), ("visibility", "public")),
                 fields=["subcategory", "lat", "lng", "visit_status"],
                 name="tag_public_subcategory",
             ),
