@@ -7,8 +7,13 @@ from accounts.tests.factories import UserFactory
 from friendships.visibility import load_viewer
 from tag_queries.results import load_pins, load_tags
 from tag_queries.tests.helpers import MILAN_BBOX, create_public_tag
+from tag_queries.views import WORLD_BBOX
 from tags.serializers import TagPinSerializer
 from tags.tests.factories import PhotoFactory, TagFactory
+
+
+def load_world_pins(viewer, tag_ids):
+    return load_pins(viewer, tag_ids, WORLD_BBOX)
 
 
 def test_result_equals_the_tag_detail_response(user_client):
@@ -24,7 +29,7 @@ def test_result_equals_the_tag_detail_response(user_client):
 
 
 def test_pin_has_the_fields_of_its_serializer(user):
-    [pin] = load_pins(load_viewer(user.id), [create_public_tag().id])
+    [pin] = load_world_pins(load_viewer(user.id), [create_public_tag().id])
 
     assert set(pin) == set(TagPinSerializer().fields)
 
@@ -48,7 +53,7 @@ def test_pin_has_the_same_values_as_the_full_tag(user_client):
     assert pin.items() <= (full_tag | {"thumbnailUrl": None}).items()
 
 
-@pytest.mark.parametrize("load_results", [load_pins, load_tags])
+@pytest.mark.parametrize("load_results", [load_world_pins, load_tags])
 def test_tag_that_turned_private_after_its_selection_is_left_out(user, load_results):
     tag = TagFactory(visibility=Visibility.PRIVATE)
 
