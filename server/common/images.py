@@ -94,6 +94,4 @@ def build_jpeg_response(storage_path: str) -> HttpResponse:
             content = file.read()
     except FileNotFoundError as error:
         raise Http404 from error
-    # Access can be revoked at any time, so an HTTP cache must ask again on each use.
-    headers = {"Cache-Control": "private, no-cache"}
-    return HttpResponse(content, content_type="image/jpeg", headers=headers)
+    return HttpResponse(content, content_type="image/jpeg")

@@ -25,6 +25,21 @@ class RequestLogMiddleware:
         return response
 
 
+class NoStoreMiddleware:
+    """Keeps responses out of HTTP caches.
+
+    The disk caches of Android and iOS are keyed by URL alone and outlive a sign-out.
+    """
+
+    def __init__(self, get_response: GetResponse) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        response = self.get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+
 class JsonGZipMiddleware(GZipMiddleware):
     """Compresses only JSON. Photos and ZIP exports are compressed already."""
 

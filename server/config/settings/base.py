@@ -41,6 +41,7 @@ MIDDLEWARE = [
     "common.middleware.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "common.middleware.JsonGZipMiddleware",
+    "common.middleware.NoStoreMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
