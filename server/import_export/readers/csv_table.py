@@ -2,10 +2,12 @@
 
 import csv
 import io
+import math
 from collections.abc import Iterator
 from itertools import islice
 from typing import NamedTuple
 
+from common.geometry import Coordinates
 from import_export.errors import MAX_PLACE_COUNT, MalformedFileError, MissingColumnsError
 from import_export.formula_escaping import unescape_formulas
 from import_export.parsed_file import NoticeCode, ParsedFile, check_place_count
@@ -16,6 +18,7 @@ from import_export.readers.positions import parse_google_maps_link
 
 DELIMITERS = ",;\t|"
 HEADER_SEARCH_LENGTH = 20_000
+TOTAL_ROW_TOLERANCE_DEGREES = 0.0001
 # Takeout translates every header except "URL", and keeps their order.
 TAKEOUT_COLUMN_NAMES = ["Title", "Note", "URL", "Tags", "Comment"]
 
@@ -50,6 +53,10 @@ def read_csv(text: str, default_list_name: str) -> ParsedFile:
             # An unquoted delimiter has shifted the cells, so the coordinates are not reliable.
             place.position = None
             place.notice_codes = [NoticeCode.EXTRA_CELLS]
+        elif row is rows[-1] and _is_sum_of_positions(place.position, parsed_file):
+            # A spreadsheet's total row. Dropping it would lose a real place that matches by chance.
+            place.position = None
+            place.notice_codes = [NoticeCode.INVALID_POSITION]
         list_names = find_list_names(cells) if Field.LISTS in fields else [default_list_name]
         parsed_file.add_place(place, *list_names)
     title_lines = [
@@ -57,6 +64,14 @@ def read_csv(text: str, default_list_name: str) -> ParsedFile:
     ]
     parsed_file.describe_list(default_list_name, "\n".join(title_lines))
     return parsed_file
+
+
+def _is_sum_of_positions(position: Coordinates | None, parsed_file: ParsedFile) -> bool:
+    positions = [place.position for place in parsed_file.places if place.position]
+    if position is None or len(positions) < 2:
+        return False
+    total = (sum(lat for lat, _ in positions), sum(lng for _, lng in positions))
+    return math.dist(position, total) < TOTAL_ROW_TOLERANCE_DEGREES
 
 
 def _find_header(text: str) -> _Header:

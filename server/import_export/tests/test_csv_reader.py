@@ -141,3 +141,9 @@ def test_text_above_the_header_describes_the_list():
     parsed_file = parse_file("Best buns in town\n\n" + CLEAN_TABLE)
 
     assert parsed_file.lists["Trip"].description == "Best buns in town"
+
+
+def test_total_row_gets_no_position():
+    parsed_file = parse_file(CLEAN_TABLE + "Bondi,-33.89,151.27\nTotal,11.57,142.08\n")
+
+    assert [place.title for place in parsed_file.places if place.position] == ["Café Uno", "Bondi"]
