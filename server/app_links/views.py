@@ -3,7 +3,6 @@
 from django.conf import settings
 from django.http import Http404, HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import render
-from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 
 APP_PATH_PATTERNS = ["/magic/*", "/share/*"]
@@ -36,7 +35,6 @@ def render_magic_link_page(request: HttpRequest, **path_parameters: object) -> H
     )
 
 
-@never_cache
 def _render_landing_page(request: HttpRequest, *, title: str, message: str) -> HttpResponse:
     """Render the page without a query, so that it cannot reveal a record or consume a token."""
     app_url = f"{settings.APP_URL_SCHEME}://{request.path_info.removeprefix('/')}"

@@ -36,7 +36,6 @@ def build_export_response(*, owner: User, format_name: str) -> StreamingHttpResp
         _iterate_asynchronously(export_format.generate_chunks(owner)),
         content_type=export_format.content_type,
         headers={
-            "Cache-Control": "no-store",
             "Content-Disposition": f'attachment; filename="{file_name}"',
         },
     )
