@@ -14,6 +14,8 @@ import type { Geolocation } from '../services/location';
 
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 15_000;
+// Android's default interval is as long as POSITION_TIMEOUT_MS.
+const UPDATE_INTERVAL_MS = 1_000;
 
 function listLocationPermissions(): Permission[] {
   return Platform.OS === 'ios'
@@ -47,7 +49,11 @@ function readPosition(): Promise<Coordinates> {
       reject(new PositionUnavailableError(failureReason));
     }, POSITION_TIMEOUT_MS);
     const watchId = NativeGeolocation.watchPosition(
-      ({ coords }) => {
+      ({ coords, timestamp }) => {
+        // An iOS watch ignores `maximumAge`, and starts with a cached position of any age.
+        if (Platform.OS === 'ios' && Date.now() - timestamp > MAX_POSITION_AGE_MS) {
+          return;
+        }
         clearTimeout(timer);
         NativeGeolocation.clearWatch(watchId);
         resolve({ lat: coords.latitude, lng: coords.longitude });
@@ -55,7 +61,12 @@ function readPosition(): Promise<Coordinates> {
       error => {
         failureReason = error.message;
       },
-      { enableHighAccuracy: true, distanceFilter: 0, maximumAge: MAX_POSITION_AGE_MS },
+      {
+        enableHighAccuracy: true,
+        distanceFilter: 0,
+        interval: UPDATE_INTERVAL_MS,
+        maximumAge: MAX_POSITION_AGE_MS,
+      },
     );
   });
 }

@@ -2,7 +2,7 @@ import NativeGeolocation from '@react-native-community/geolocation';
 import { checkMultiple, PERMISSIONS, requestMultiple } from 'react-native-permissions';
 import { createGeolocation } from '../../src/native/geolocation';
 import { PermissionDeniedError, PositionUnavailableError } from '../../src/services/errors';
-import { MILAN_CENTER } from '../fakes/places';
+import { CHICAGO_CENTER, MILAN_CENTER } from '../fakes/places';
 import { runTestsAs } from './platforms';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
@@ -22,10 +22,10 @@ function setStatuses(permissionCall: unknown, status: string) {
   );
 }
 
-async function sendPosition() {
+async function sendPosition({ lat, lng } = MILAN_CENTER, timestamp = Date.now()) {
   await jest.advanceTimersByTimeAsync(0);
   const [onPosition] = watchPosition.mock.lastCall;
-  onPosition({ coords: { latitude: MILAN_CENTER.lat, longitude: MILAN_CENTER.lng } });
+  onPosition({ coords: { latitude: lat, longitude: lng }, timestamp });
 }
 
 async function sendProviderError() {
@@ -108,6 +108,19 @@ describe.each([
 
     expect(await Promise.all(positions)).toEqual([MILAN_CENTER, MILAN_CENTER]);
     expect(watchPosition).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('on ios only', () => {
+  runTestsAs('ios');
+
+  test('a cached position from an hour ago is skipped', async () => {
+    const position = createGeolocation().getCurrentPosition();
+
+    await sendPosition(CHICAGO_CENTER, Date.now() - 3_600_000);
+    await sendPosition(MILAN_CENTER);
+
+    expect(await position).toEqual(MILAN_CENTER);
   });
 });
 
