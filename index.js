@@ -8,6 +8,7 @@ import { createApiClient } from './src/api/apiClient';
 import { createServerGeocoder } from './src/api/serverGeocoder';
 import { createDeviceServices } from './src/native/createDeviceServices';
 import { readServerUrl } from './src/native/serverUrl';
+import { createAppStore } from './src/store/createAppStore';
 
 const serverUrl = readServerUrl();
 const apiClient = createApiClient({ serverUrl });
@@ -17,9 +18,10 @@ const services = {
   config: { serverUrl, appVersion },
   geocoder: createServerGeocoder(apiClient),
 };
+const store = createAppStore(services);
 
 function PhoneApp() {
-  return <App services={services} />;
+  return <App services={services} store={store} />;
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);

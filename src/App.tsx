@@ -1,19 +1,23 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ThemedApp } from './ThemedApp';
 import { type Services, ServicesContext } from './services/ServicesContext';
-import { createAppStore } from './store/createAppStore';
+import type { AppStore } from './store/storeTypes';
 import { startSync } from './sync/startSync';
 
 interface AppProps {
   services: Services;
+  /**
+   * One for each process. Android mounts App again when it recreates the activity, and two stores
+   * would overwrite each other's records in storage.
+   */
+  store: AppStore;
 }
 
-export function App({ services }: AppProps) {
-  const [store] = useState(() => createAppStore(services));
+export function App({ services, store }: AppProps) {
   useEffect(() => startSync(store, services), [services, store]);
 
   return (

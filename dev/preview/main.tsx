@@ -15,13 +15,15 @@ const root = createRoot(document.getElementById('root') as HTMLElement);
 
 async function launchApp() {
   preventScrollingOfClippedViews();
+  const services = createPreviewServices();
+  const store = createAppStore(services);
   const { session } = getLaunchOptions();
   if (session !== undefined) {
-    await createAppStore(createPreviewServices()).dispatch(startSession(session));
+    await store.dispatch(startSession(session));
   }
   root.render(
     <>
-      <App services={createPreviewServices()} />
+      <App services={services} store={store} />
       <SystemBars />
     </>,
   );

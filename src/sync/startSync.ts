@@ -52,6 +52,8 @@ export function startSync(store: AppStore, services: SyncServices): () => void {
     }
   }
 
+  // Android can destroy the activity in the background, and `store` then misses the return.
+  handleForeground(true);
   const subscriptions = [
     services.connectivity.addConnectivityListener(handleConnectivity),
     services.appLifecycle.addForegroundListener(handleForeground),

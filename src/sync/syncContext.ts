@@ -30,8 +30,7 @@ export function createSyncContext(): AppThunk<SyncContext> {
     return {
       client: apiClient,
       fileStorage,
-      // A thunk's dispatch type omits the overload that the listener middleware adds.
-      dispatch: dispatch,
+      dispatch,
       getState() {
         checkSession();
         return getState();

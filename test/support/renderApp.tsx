@@ -19,7 +19,8 @@ export function flushPromises() {
 }
 
 async function launchApp(services: FakeServices) {
-  render(<App services={renewApiClient(services)} />);
+  const launchServices = renewApiClient(services);
+  render(<App services={launchServices} store={createAppStore(launchServices)} />);
   await flushPromises();
 }
 
