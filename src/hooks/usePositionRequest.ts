@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import type { Coordinates } from '../domain/geometry';
 import { useServices } from '../services/ServicesContext';
 import { PermissionDeniedError } from '../services/errors';
@@ -22,10 +22,7 @@ export function usePositionRequest(onPosition?: (position: Coordinates) => void)
   const requestPosition = useCallback(() => setStatus('locating'), []);
   const cancelRequest = useCallback(() => setStatus('idle'), []);
 
-  const onPositionRef = useRef(onPosition);
-  useEffect(() => {
-    onPositionRef.current = onPosition;
-  });
+  const reportPosition = useEffectEvent((position: Coordinates) => onPosition?.(position));
 
   useEffect(() => {
     if (status !== 'locating') {
@@ -36,7 +33,7 @@ export function usePositionRequest(onPosition?: (position: Coordinates) => void)
       position => {
         if (!isCancelled) {
           setStatus('idle');
-          onPositionRef.current?.(position);
+          reportPosition(position);
         }
       },
       (error: unknown) => {

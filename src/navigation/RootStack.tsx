@@ -1,4 +1,8 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { MagicLinkScreen } from '../screens/auth/MagicLinkScreen';
 import { MagicLinkSentScreen } from '../screens/auth/MagicLinkSentScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -27,18 +31,21 @@ export function RootStack() {
   const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
   // A new navigationKey removes the screens of the previous session from the stack.
   const navigationKey = useAppSelector(selectCurrentUserId) ?? 'signedOut';
+  const isMotionReduced = useReducedMotion();
+  // Not `presentation: 'modal'`, because a native modal would cover sheets, dialogs and toasts.
+  const modalOptions: NativeStackNavigationOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    gestureEnabled: false,
+  };
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ animation: isMotionReduced ? 'fade' : 'default', headerShown: false }}
+    >
       {isSignedIn ? (
         <Stack.Group navigationKey={navigationKey}>
           <Stack.Screen component={MainTabs} name="Main" />
-          {/* Not a native modal, which would cover the app's sheets, dialogs and toasts. */}
-          <Stack.Screen
-            component={TagEditorScreen}
-            name="TagEditor"
-            options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
-          />
+          <Stack.Screen component={TagEditorScreen} name="TagEditor" options={modalOptions} />
           <Stack.Screen component={TagDetailScreen} name="TagDetail" />
           <Stack.Screen component={ListDetailScreen} name="ListDetail" />
           <Stack.Screen
@@ -46,11 +53,7 @@ export function RootStack() {
             name="ListMap"
             options={{ animation: 'fade', fullScreenGestureEnabled: false }}
           />
-          <Stack.Screen
-            component={AddPlacesScreen}
-            name="AddPlaces"
-            options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
-          />
+          <Stack.Screen component={AddPlacesScreen} name="AddPlaces" options={modalOptions} />
           <Stack.Screen component={UserProfileScreen} name="UserProfile" />
           <Stack.Screen component={EditProfileScreen} name="EditProfile" />
           <Stack.Screen component={PasswordScreen} name="Password" />

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Theme } from '../../styles/theme';
-import { durations } from '../../styles/tokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { TextButton } from './TextButton';
 import { ThemedText } from './ThemedText';
+import { SHORT_FADE_IN } from './fadeTransitions';
 
 interface ConfirmationDialogProps {
   isVisible: boolean;
@@ -48,7 +48,7 @@ export function ConfirmationDialog({
         <Scrim onPress={onCancel} />
         <Animated.View
           aria-label={title}
-          entering={FadeIn.duration(durations.durationShort)}
+          entering={SHORT_FADE_IN}
           role="alertdialog"
           style={styles.dialog}
         >

@@ -1,12 +1,7 @@
-import {
-  type ReactNode,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-} from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { type ReactNode, useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useRouteChange } from '../../hooks/useRouteChange';
 import { OverlayContext } from './OverlayProvider';
 
 interface OverlayProps {
@@ -25,6 +20,9 @@ export function Overlay({ onClose, children }: OverlayProps) {
     throw new Error('Overlay was rendered outside an OverlayProvider');
   }
   const layerId = useId();
+  useAndroidBack(true, onClose);
+  // A link or the end of the session can replace the screen under the layer.
+  useRouteChange(onClose);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -39,20 +37,6 @@ export function Overlay({ onClose, children }: OverlayProps) {
       </View>,
     );
   }, [children, host, layerId, onClose]);
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  // BackHandler calls the newest listener first, so subscribing once preserves the layer order.
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
 
   return null;
 }

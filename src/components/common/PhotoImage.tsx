@@ -48,7 +48,7 @@ export function PhotoImage({
       <CachedImage
         accessibilityLabel={accessibilityLabel}
         headers={'url' in source && token !== null ? buildAuthorizationHeaders(token) : undefined}
-        // Without a key, a recycled list row shows its previous image until the next one loads.
+        // Without a key, the native view shows the previous image until the next one loads.
         key={uri}
         onError={() => {
           setFailedAttemptKey(attemptKey);

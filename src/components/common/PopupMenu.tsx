@@ -1,14 +1,14 @@
 import { type RefObject, useLayoutEffect, useState } from 'react';
 import { type LayoutRectangle, Pressable, StyleSheet, type View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { type Rect, useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Theme } from '../../styles/theme';
-import { durations } from '../../styles/tokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { Icon, type IconName } from './Icon';
 import { Overlay } from './Overlay';
 import { ScalePressable } from './ScalePressable';
 import { ThemedText } from './ThemedText';
+import { SHORT_FADE_IN } from './fadeTransitions';
 
 const ANCHOR_GAP = 6;
 const SCREEN_MARGIN = 16;
@@ -60,7 +60,7 @@ export function PopupMenu({ anchorRef, isVisible, items, onClose }: PopupMenuPro
         style={StyleSheet.absoluteFill}
       />
       <Animated.View
-        entering={FadeIn.duration(durations.durationShort)}
+        entering={SHORT_FADE_IN}
         role="menu"
         style={[styles.menu, getMenuPosition(anchor, frame)]}
       >

@@ -1,17 +1,18 @@
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useTheme } from '../../styles/ThemeProvider';
+import { FADE_IN, FADE_OUT } from './fadeTransitions';
 
 interface ScrimProps {
   onPress: () => void;
 }
 
 export function Scrim({ onPress }: ScrimProps) {
-  const { colors, durations } = useTheme();
+  const { colors } = useTheme();
   return (
     <Animated.View
-      entering={FadeIn.duration(durations.durationMedium)}
-      exiting={FadeOut.duration(durations.durationMedium)}
+      entering={FADE_IN}
+      exiting={FADE_OUT}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.bgScrim }]}
     >
       <Pressable

@@ -88,6 +88,7 @@ export function SegmentedControl<Value extends string>({
     <ScrollView
       contentContainerStyle={styles.scrollableTrack}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
     >

@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -16,11 +16,13 @@ import type { Theme } from '../../styles/theme';
 import { durations } from '../../styles/tokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { ThemedText } from './ThemedText';
+import { FADE_IN, FADE_OUT } from './fadeTransitions';
 
 const MAX_HEIGHT_RATIO = 0.85;
 const DRAG_ACTIVATION_DISTANCE = 10;
 const CLOSING_DISTANCE = 80;
 const CLOSING_VELOCITY = 800;
+const SLIDE_IN_TIMING = { duration: durations.durationMedium, easing: Easing.bezier(0, 0, 0.2, 1) };
 
 export interface SheetPanelProps {
   onClose: () => void;
@@ -40,33 +42,37 @@ export function SheetPanel({ onClose, title, footer, children }: SheetPanelProps
   const isScrollable = contentHeight > scrollFrame.height + 1;
   useAnnouncement(title);
 
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const isMotionReduced = useReducedMotion();
+  const offsetY = useSharedValue(isMotionReduced ? 0 : windowHeight);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  // SlideInDown would end at the position of the first layout, which is out of date once the
+  // keyboard opens or the content loads.
+  useEffect(() => offsetY.set(withTiming(0, SLIDE_IN_TIMING)), [offsetY]);
 
   const dragGesture = Gesture.Pan()
     // While the content scrolls, only the handle and the title above it start a drag.
     .hitSlop({ top: 0, height: isScrollable ? scrollFrame.y : windowHeight })
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
-    .onUpdate(event => dragOffset.set(Math.max(0, event.translationY)))
+    .onUpdate(event => offsetY.set(Math.max(0, event.translationY)))
     .onEnd(event => {
       if (event.translationY > CLOSING_DISTANCE || event.velocityY > CLOSING_VELOCITY) {
         scheduleOnRN(onClose);
       }
       // Also after onClose, which a busy sheet can ignore.
-      dragOffset.set(withTiming(0, { duration: durations.durationLong }));
+      offsetY.set(withTiming(0, { duration: durations.durationLong }));
     });
 
   return (
     <Animated.View
-      entering={SlideInDown.duration(durations.durationMedium).easing(Easing.bezier(0, 0, 0.2, 1))}
-      exiting={SlideOutDown.duration(durations.durationMedium)}
+      entering={isMotionReduced ? FADE_IN : undefined}
+      exiting={isMotionReduced ? FADE_OUT : SlideOutDown.duration(durations.durationMedium)}
       style={[styles.shrinkable, { maxHeight: windowHeight * MAX_HEIGHT_RATIO }]}
     >
       <GestureDetector gesture={dragGesture}>
         <Animated.View
           aria-label={title}
           role="dialog"
-          style={[styles.shrinkable, styles.panel, { paddingBottom: insets.bottom }, dragStyle]}
+          style={[styles.shrinkable, styles.panel, { paddingBottom: insets.bottom }, offsetStyle]}
         >
           <View style={styles.handle} />
           {title !== undefined && (

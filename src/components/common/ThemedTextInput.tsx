@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../styles/ThemeProvider';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
@@ -16,7 +16,8 @@ export function ThemedTextInput({ style, ...inputProps }: ThemedTextInputProps) 
       keyboardAppearance={themeName}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.fgTertiary}
-      selectionColor={colors.accentFill}
+      // Android would draw an opaque highlight. It takes its colors from the native theme instead.
+      selectionColor={Platform.OS === 'android' ? undefined : colors.accentFill}
       style={[styles.input, style]}
       {...inputProps}
     />

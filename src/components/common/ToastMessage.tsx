@@ -1,11 +1,12 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Theme } from '../../styles/theme';
 import { durations } from '../../styles/tokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { ThemedText } from './ThemedText';
+import { FADE_IN, FADE_OUT } from './fadeTransitions';
 
 // Clears both the tab bar and the taller action bar of Tag detail.
 const BOTTOM_CONTROLS_HEIGHT = 84;
@@ -18,14 +19,15 @@ interface ToastMessageProps {
 export function ToastMessage({ message }: ToastMessageProps) {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   useAnnouncement(message);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       {message !== undefined && (
         <Animated.View
-          entering={FadeInDown.duration(durations.durationMedium)}
-          exiting={FadeOut.duration(durations.durationMedium)}
+          entering={isMotionReduced ? FADE_IN : FadeInDown.duration(durations.durationMedium)}
+          exiting={FADE_OUT}
           style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT }]}
         >
           <ThemedText

@@ -36,6 +36,8 @@ export function MainTabBar({ state, descriptors, navigation, insets }: BottomTab
 
         return (
           <ScalePressable
+            // React Native gives the `tab` role no trait on iOS, so VoiceOver does not announce it.
+            accessibilityHint={`Tab ${index + 1} of ${state.routes.length}`}
             aria-label={badge ? `${route.name}, ${badge} new` : route.name}
             aria-selected={isActive}
             key={route.key}

@@ -45,7 +45,7 @@ export function ScreenHeader({
         />
       </View>
       {title !== '' && (
-        <ThemedText numberOfLines={1} role="heading" style={styles.title} variant="headingMedium">
+        <ThemedText numberOfLines={2} role="heading" style={styles.title} variant="headingMedium">
           {title}
         </ThemedText>
       )}
@@ -66,7 +66,7 @@ const buildStyles = ({ spacing }: Theme) =>
       paddingVertical: spacing.space4,
     },
     tabTitle: { flex: 1 },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, textAlign: 'center' },
     side: { flexDirection: 'row', gap: spacing.space8, minWidth: 44 },
     // minWidth exceeds the width of a compact button, so both sides match and center the title.
     wideSide: { minWidth: 72 },
