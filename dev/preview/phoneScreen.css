@@ -115,6 +115,11 @@ textarea {
   gap: 4px;
   height: var(--inset-top);
   padding: 0 calc(var(--inset-top) * 0.6) 0 calc(var(--inset-top) * 0.8);
+  color: black;
+
+  [data-status-bar='light-content'] & {
+    color: white;
+  }
 
   &::before {
     content: '9:41';

@@ -1,3 +1,4 @@
+import { StatusBar } from 'react-native';
 import type { Services } from '../services/ServicesContext';
 import { CachedImage, imageCache } from './CachedImage';
 import { createConnectivity } from './connectivity';
@@ -19,6 +20,7 @@ export function createDeviceServices(): Omit<Services, 'apiClient' | 'config' | 
     MapMarker,
     MapPolygon,
     MapView,
+    StatusBar,
     appLifecycle,
     connectivity: createConnectivity(),
     createWebSocket: url => new WebSocket(url),

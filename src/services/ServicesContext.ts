@@ -7,11 +7,19 @@ import type { MapComponents } from './map';
 import type { Connectivity, WebSocketFactory } from './network';
 import type { CachedImageProps, ImageCache, PhotoPicker, PhotoResizer } from './photos';
 import type { KeyValueStorage, TokenStorage } from './storage';
-import type { AppConfig, AppLifecycle, Links, ShareSheet, SystemAppearance } from './system';
+import type {
+  AppConfig,
+  AppLifecycle,
+  Links,
+  ShareSheet,
+  StatusBarProps,
+  SystemAppearance,
+} from './system';
 
 /** Everything that touches the device or the network. The entry point passes it to App. */
 export interface Services extends MapComponents {
   CachedImage: ComponentType<CachedImageProps>;
+  StatusBar: ComponentType<StatusBarProps>;
   apiClient: Client;
   appLifecycle: AppLifecycle;
   config: AppConfig;

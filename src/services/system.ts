@@ -31,3 +31,8 @@ export interface SystemAppearance {
   /** Sets the color scheme of native UI, such as the keyboard and the pickers. */
   setColorScheme(colorScheme: 'dark' | 'light'): void;
 }
+
+/** Of several mounted status bars, the one that was mounted last sets the style. */
+export interface StatusBarProps {
+  barStyle: 'dark-content' | 'light-content';
+}

@@ -1,3 +1,4 @@
+import { StatusBar } from 'react-native';
 import { createApiClient } from '../../src/api/apiClient';
 import type { Services } from '../../src/services/ServicesContext';
 import { FakeApi } from './FakeApi';
@@ -28,6 +29,7 @@ function createDefaultFakes(api: FakeApi) {
     MapMarker: FakeMapMarker,
     MapPolygon: FakeMapPolygon,
     MapView: FakeMapView,
+    StatusBar,
     apiClient: createApiClient({ serverUrl: SERVER_URL, adapter: api.adapter }),
     appLifecycle: new FakeAppLifecycle(),
     config: { serverUrl: SERVER_URL, appVersion: '1.0.0' },

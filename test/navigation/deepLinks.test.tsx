@@ -25,3 +25,15 @@ test('a link that arrives while the app runs opens its tag', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Pizzeria Rossa' })).toBeOnTheScreen();
 });
+
+test('a link that arrives while the session is being restored opens its tag', async () => {
+  const { services, url } = createServicesWithSharedTag();
+  jest.spyOn(services.tokenStorage, 'readToken').mockImplementation(async () => {
+    services.links.receiveUrl(url);
+    return services.tokenStorage.token;
+  });
+
+  await renderApp({ services });
+
+  expect(await screen.findByRole('heading', { name: 'Pizzeria Rossa' })).toBeOnTheScreen();
+});

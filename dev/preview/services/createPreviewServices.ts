@@ -6,6 +6,7 @@ import { MapMarker } from '../map/MapMarker';
 import { MapPolygon } from '../map/MapPolygon';
 import { MapView } from '../map/MapView';
 import { CachedImage, imageCache } from './CachedImage';
+import { StatusBar } from './StatusBar';
 import { documentPicker, fileStorage } from './files';
 import { geolocation } from './location';
 import { connectivity, createWebSocket, failRequestsWhileOffline } from './network';
@@ -22,6 +23,7 @@ export function createPreviewServices(): Services {
     MapMarker,
     MapPolygon,
     MapView,
+    StatusBar,
     apiClient,
     appLifecycle,
     config,
