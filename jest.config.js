@@ -2,7 +2,6 @@ const untranspiledPackages = [
   'react-native',
   '@react-native',
   '@react-navigation',
-  '@shopify/flash-list',
   'react-redux',
   'immer',
   'supercluster',
@@ -18,9 +17,9 @@ module.exports = {
   testPathIgnorePatterns: ['<rootDir>/test/integration/'],
   // The first render in a test file includes the Babel transform of lazily required modules.
   testTimeout: 120_000,
-  // StatusBar keeps an immediate from one test to the next. Node's event loop hangs when the real
-  // clearImmediate receives a fake one.
-  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
+  // A real timer of a list or a query would render between two steps of a test, outside `act`.
+  // Immediates stay real, because `flushPromises` waits for them.
+  fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate', 'clearImmediate'] },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')}))`],

@@ -8,7 +8,7 @@ import { PYTHON_PATH, SERVER_DIRECTORY } from './environment';
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 200;
 
-export interface RunningProcess {
+interface RunningProcess {
   exitEvent: Promise<unknown>;
   stop(): Promise<void>;
 }

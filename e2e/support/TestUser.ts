@@ -8,7 +8,7 @@ import { CHICAGO_CENTER } from './places';
 
 const TEST_PASSWORD = 'lantern-orchard-42';
 
-export type TestUserOptions = api.PatchedProfileUpdateRequest & { email?: string };
+type TestUserOptions = api.PatchedProfileUpdateRequest & { email?: string };
 
 function createTestClient(token?: string): Client {
   return createClient({ baseURL: TEST_SERVER_URL, auth: token, proxy: false, throwOnError: true });

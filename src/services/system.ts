@@ -1,3 +1,4 @@
+import type { StatusBarProps as NativeStatusBarProps } from 'react-native';
 import type { LocalFile } from './files';
 
 export type Unsubscribe = () => void;
@@ -33,6 +34,4 @@ export interface SystemAppearance {
 }
 
 /** Of several mounted status bars, the one that was mounted last sets the style. */
-export interface StatusBarProps {
-  barStyle: 'dark-content' | 'light-content';
-}
+export type StatusBarProps = Pick<NativeStatusBarProps, 'barStyle'>;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { UserData } from './userData';
 
-export type SessionStatus = 'restoring' | 'signedOut' | 'signedIn';
+type SessionStatus = 'restoring' | 'signedOut' | 'signedIn';
 export type SignOutReason = 'sessionExpired' | 'accountDeleted';
 
 interface SessionState {

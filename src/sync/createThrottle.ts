@@ -1,4 +1,4 @@
-export interface Throttle {
+interface Throttle {
   /** Runs the callback now or, if it ran within the interval, once when the interval ends. */
   run(): void;
   cancel(): void;

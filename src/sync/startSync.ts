@@ -13,10 +13,7 @@ import { observeStore } from './observeStore';
 import { FULL_SYNC_OPTIONS } from './runSync';
 import { startSyncScheduler } from './syncScheduler';
 
-export type SyncServices = Pick<
-  Services,
-  'appLifecycle' | 'config' | 'connectivity' | 'createWebSocket'
->;
+type SyncServices = Pick<Services, 'appLifecycle' | 'config' | 'connectivity' | 'createWebSocket'>;
 
 /** Returns the session token while the app is online and in the foreground. */
 function selectActiveToken({ device, session }: RootState): string | null {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CurrentUser, NewSession, Tag, TagList, UserSummary } from '../../src/api/generated';
+import { toUserSummary } from '../../src/store/profileSelectors';
 import { buildTagList } from '../factories/lists';
 import { buildTag } from '../factories/tags';
 import { buildCurrentUser } from '../factories/users';
@@ -44,13 +45,13 @@ export class FakeApiRecords {
   }
 
   addTag(owner: UserSummary, overrides: Partial<Tag> = {}): Tag {
-    const tag = buildTag({ owner: pickUserSummary(owner), ...overrides });
+    const tag = buildTag({ owner: toUserSummary(owner), ...overrides });
     this.tags.set(tag.id, tag);
     return tag;
   }
 
   addList(owner: UserSummary, overrides: Partial<TagList> = {}): TagList {
-    const list = buildTagList({ owner: pickUserSummary(owner), ...overrides });
+    const list = buildTagList({ owner: toUserSummary(owner), ...overrides });
     this.lists.set(list.id, list);
     return list;
   }
@@ -76,8 +77,4 @@ export class FakeApiRecords {
     this.lists.set(list.id, updatedList);
     return updatedList;
   }
-}
-
-function pickUserSummary({ id, handle, displayName, avatarUrl }: UserSummary): UserSummary {
-  return { id, handle, displayName, avatarUrl };
 }

@@ -6,12 +6,8 @@ export class FakeFileStorage implements FileStorage {
   readonly downloadRequests: DownloadRequest[] = [];
   downloadedFile: LocalFile | null = null;
   downloadError: Error | null = null;
-  storeError: Error | null = null;
 
   async storePhoto(temporaryUri: string, fileName: string) {
-    if (this.storeError) {
-      throw this.storeError;
-    }
     this.photos.set(fileName, temporaryUri);
   }
 

@@ -1,16 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Bbox, Coordinates, Viewport } from '../../src/domain/geometry';
+import {
+  type Bbox,
+  type Coordinates,
+  type Viewport,
+  wrapLongitude,
+} from '../../src/domain/geometry';
+import { TILE_SIZE_POINTS } from '../../src/domain/mercator';
 import type { MapMarkerProps, MapPolygonProps, MapViewProps } from '../../src/services/map';
 
 const MAP_SIZE = 390;
-const TILE_SIZE = 256;
 const MAX_ZOOM = 21;
-
-function wrapLongitude(lng: number) {
-  return Math.abs(lng) > 180 ? lng - Math.sign(lng) * 360 : lng;
-}
 
 function buildViewport(bbox: Bbox): Viewport {
   const [minLng, minLat, maxLng, maxLat] = bbox;
@@ -19,7 +20,7 @@ function buildViewport(bbox: Bbox): Viewport {
   return {
     bbox,
     center: { lat: (minLat + maxLat) / 2, lng: wrapLongitude(minLng + lngSpan / 2) },
-    zoom: Math.min(MAX_ZOOM, Math.log2((MAP_SIZE / TILE_SIZE) * (360 / longestSpan))),
+    zoom: Math.min(MAX_ZOOM, Math.log2((MAP_SIZE / TILE_SIZE_POINTS) * (360 / longestSpan))),
   };
 }
 

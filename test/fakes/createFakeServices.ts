@@ -20,7 +20,7 @@ import { FakeSystemAppearance } from './FakeSystemAppearance';
 import { FakeTokenStorage } from './FakeTokenStorage';
 import { FakeWebSocket } from './FakeWebSocket';
 
-export const SERVER_URL = 'https://pinfolio.example';
+const SERVER_URL = 'https://pinfolio.example';
 
 function createDefaultFakes(api: FakeApi) {
   const webSockets: FakeWebSocket[] = [];

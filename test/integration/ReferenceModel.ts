@@ -12,7 +12,7 @@ interface Write {
  * A multi-value register. A write supersedes the writes that causally precede it, and any of the
  * remaining, concurrent writes may win. It uses no timestamp, so it is independent of the clocks.
  */
-export class Register {
+class Register {
   private readonly writes: Write[];
 
   constructor(initialValue: unknown) {

@@ -8,7 +8,7 @@ import { createList, createTag, WEIGHTED_USER_ACTIONS } from './userActions';
 
 const STEP_COUNT = 80;
 
-export interface Scenario {
+interface Scenario {
   account: ServerAccount;
   devices: SimulatedDevice[];
   model: ReferenceModel;

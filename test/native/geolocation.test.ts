@@ -35,7 +35,6 @@ async function sendProviderError() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
   watchPosition.mockReturnValue(WATCH_ID);
   setStatuses(checkMultiple, 'granted');

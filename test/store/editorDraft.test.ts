@@ -8,8 +8,6 @@ import { addTag } from '../../src/sync/tagWrites';
 import { buildTagInput } from '../factories/tags';
 import { createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 async function createDeviceWithDraft() {
   const { device } = await createSignedInDevice();
   const photo = await device.dispatch(importPhoto('file:///tmp/picked.jpg'));

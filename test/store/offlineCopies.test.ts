@@ -5,8 +5,6 @@ import { signOut } from '../../src/store/sessionThunks';
 import { buildUserSummary } from '../factories/users';
 import { advanceTime, createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 const { endpoints } = baseApi.injectEndpoints({
   endpoints: build => ({
     getList: build.query<TagListDetail, string>({

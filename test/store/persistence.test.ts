@@ -5,8 +5,6 @@ import { buildListFields } from '../factories/lists';
 import { FakeApi } from '../fakes/FakeApi';
 import { createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 const UNREADABLE_VALUES = [
   ['truncated JSON', '{"schemaVersion":1,"value":{"ki'],
   ['a missing field', '{"schemaVersion":1,"value":{"kind":"tag"}}'],

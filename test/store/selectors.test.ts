@@ -7,8 +7,6 @@ import { setTagFields } from '../../src/sync/tagWrites';
 import { buildListFields } from '../factories/lists';
 import { advanceTime, createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 test('own tags are listed newest first', async () => {
   const { device } = await createSignedInDevice();
   for (const title of ['First', 'Second', 'Third']) {

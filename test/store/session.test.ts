@@ -6,8 +6,6 @@ import { setTheme } from '../../src/sync/profileWrites';
 import { syncNow } from '../../src/sync/runSync';
 import { advanceTime, createSignedInDevice, TestDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 async function expireSessionWithUnsentTag() {
   const { api, device, user } = await createSignedInDevice();
   await device.addTag({ title: 'Synced tag' });

@@ -9,8 +9,6 @@ import version1 from './fixtures/storageVersion1.json';
 // The fixture is what installed apps have stored. If these tests fail after a change to a stored
 // schema or to the API's Tag, TagList or CurrentUser, add a migration. Never edit the fixture.
 
-jest.useFakeTimers();
-
 async function launchWithVersion1Storage() {
   const device = new TestDevice();
   const { connectivity, fileStorage, keyValueStorage, tokenStorage } = device.services;

@@ -1,4 +1,3 @@
-import { createApiClient } from '../../src/api/apiClient';
 import type { CurrentUser } from '../../src/api/generated';
 import { pickTagFields, type TagFields, type TagInput } from '../../src/domain/tag';
 import { createAppStore } from '../../src/store/createAppStore';
@@ -11,44 +10,23 @@ import { startSync } from '../../src/sync/startSync';
 import { addTag } from '../../src/sync/tagWrites';
 import { buildTagInput } from '../factories/tags';
 import { FakeApi } from '../fakes/FakeApi';
-import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
-import { FakeConnectivity } from '../fakes/FakeConnectivity';
-import { FakeFileStorage } from '../fakes/FakeFileStorage';
-import { FakeImageCache } from '../fakes/FakeImageCache';
-import { FakeKeyValueStorage } from '../fakes/FakeKeyValueStorage';
-import { FakePhotoResizer } from '../fakes/FakePhotoResizer';
-import { FakeTokenStorage } from '../fakes/FakeTokenStorage';
-import { FakeWebSocket } from '../fakes/FakeWebSocket';
+import { createFakeServices, type FakeServices, renewApiClient } from '../fakes/createFakeServices';
 
 /** Advances Jest's fake clock, and runs every promise callback that becomes ready. */
 export function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
-/** The store and the sync loop on fake services, without screens. Requires fake timers. */
+/** The store and the sync loop on fake services, without screens. */
 export class TestDevice {
   readonly api: FakeApi;
-  readonly webSockets: FakeWebSocket[] = [];
-  readonly services = {
-    appLifecycle: new FakeAppLifecycle(),
-    config: { appVersion: '1.0.0', serverUrl: 'https://pinfolio.test' },
-    connectivity: new FakeConnectivity(),
-    createWebSocket: (url: string) => {
-      const socket = new FakeWebSocket(url);
-      this.webSockets.push(socket);
-      return socket as unknown as WebSocket;
-    },
-    fileStorage: new FakeFileStorage(),
-    imageCache: new FakeImageCache(),
-    keyValueStorage: new FakeKeyValueStorage(),
-    photoResizer: new FakePhotoResizer(),
-    tokenStorage: new FakeTokenStorage(),
-  };
+  readonly services: FakeServices;
   store: AppStore;
   private stopSync = () => {};
 
   constructor(api = new FakeApi()) {
     this.api = api;
+    this.services = createFakeServices({ api });
     this.store = this.createStore();
   }
 
@@ -111,8 +89,7 @@ export class TestDevice {
   }
 
   private createStore() {
-    const apiClient = createApiClient({ ...this.services.config, adapter: this.api.adapter });
-    return createAppStore({ ...this.services, apiClient });
+    return createAppStore(renewApiClient(this.services));
   }
 }
 

@@ -20,8 +20,6 @@ import { buildDisplayTag } from '../factories/tags';
 import { buildUserSummary } from '../factories/users';
 import { createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 async function createDeviceWithList(fields = {}) {
   const { api, device, user } = await createSignedInDevice();
   const listId = await device.dispatch(addList(buildListFields(fields)));

@@ -4,8 +4,6 @@ import { selectSessionStatus, selectToken } from '../../src/store/sessionSlice';
 import { signOut } from '../../src/store/sessionThunks';
 import { advanceTime, createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 afterEach(() => jest.clearAllTimers());
 
 const { endpoints } = baseApi.injectEndpoints({
@@ -22,17 +20,17 @@ const { endpoints } = baseApi.injectEndpoints({
 });
 
 async function receiveTopic(device, topic) {
-  device.webSockets.at(-1).receiveMessage({ topic });
+  device.services.webSockets.at(-1).receiveMessage({ topic });
   await advanceTime();
 }
 
 test('the token is in the first message, not in the URL', async () => {
   const { device } = await createSignedInDevice();
-  const [socket] = device.webSockets;
+  const [socket] = device.services.webSockets;
 
   socket.open();
 
-  expect(socket.url).toBe('wss://pinfolio.test/live');
+  expect(socket.url).toBe('wss://pinfolio.example/live');
   expect(socket.sentMessages).toEqual([{ token: device.select(selectToken) }]);
 });
 
@@ -86,8 +84,8 @@ test('the reconnection delay doubles after each failure', async () => {
 
   for (let index = 0; index < 4; index += 1) {
     const closedAtMs = Date.now();
-    device.webSockets[index].close(1006);
-    while (device.webSockets.length === index + 1) {
+    device.services.webSockets[index].close(1006);
+    while (device.services.webSockets.length === index + 1) {
       await jest.advanceTimersToNextTimerAsync();
     }
     delaysSeconds.push(Math.floor((Date.now() - closedAtMs) / 1_000));
@@ -102,7 +100,7 @@ test('the socket stays closed in the background', async () => {
   device.services.appLifecycle.setInForeground(false);
   await advanceTime(600_000);
 
-  expect(device.webSockets.map(socket => socket.isClosed)).toEqual([true]);
+  expect(device.services.webSockets.map(socket => socket.isClosed)).toEqual([true]);
 });
 
 test('sign-out closes the socket', async () => {
@@ -110,14 +108,14 @@ test('sign-out closes the socket', async () => {
 
   await device.dispatch(signOut());
 
-  expect(device.webSockets.map(socket => socket.isClosed)).toEqual([true]);
+  expect(device.services.webSockets.map(socket => socket.isClosed)).toEqual([true]);
 });
 
 test('a socket that is closed for a revoked token ends the session', async () => {
   const { api, device } = await createSignedInDevice();
   api.revokeSessions();
 
-  device.webSockets[0].close(4401);
+  device.services.webSockets[0].close(4401);
   await advanceTime();
 
   expect(device.select(selectSessionStatus)).toBe('signedOut');

@@ -3,8 +3,6 @@ import { syncNow } from '../../src/sync/runSync';
 import { editTag, removeTag, setTagFields } from '../../src/sync/tagWrites';
 import { advanceTime, createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 function listUploadStates(device, tagId) {
   return device.getTag(tagId).photos.map(photo => photo.uploadState);
 }

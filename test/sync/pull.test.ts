@@ -8,8 +8,6 @@ import { buildTag } from '../factories/tags';
 import { FakeApi } from '../fakes/FakeApi';
 import { advanceTime, createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 /** Returns an API whose pull has `pageCount` pages of one tag each. */
 function createPagedApi(pageCount, { lostPageNumber = 0 } = {}) {
   const api = new FakeApi();

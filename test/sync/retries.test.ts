@@ -3,8 +3,6 @@ import { syncNow } from '../../src/sync/runSync';
 import { setTagFields } from '../../src/sync/tagWrites';
 import { advanceTime, createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 afterEach(() => jest.clearAllTimers());
 
 async function addTagWithResponseStatus(status) {

@@ -4,8 +4,6 @@ import { syncNow } from '../../src/sync/runSync';
 import { editTag, removeTag, setTagFields } from '../../src/sync/tagWrites';
 import { advanceTime, createSignedInDevice } from '../support/TestDevice';
 
-jest.useFakeTimers();
-
 function listPatchedFields(api) {
   return api
     .getRequests('PATCH /tags/:id')

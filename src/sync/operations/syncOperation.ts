@@ -13,7 +13,7 @@ export const PRIORITY = {
   upload: 3,
 } as const;
 
-export interface RequestOptions {
+interface RequestOptions {
   client: Client;
   signal?: AbortSignal;
 }

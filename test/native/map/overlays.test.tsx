@@ -6,7 +6,6 @@ import { MILAN_CENTER } from '../../fakes/places';
 import { markerCommands } from './mockMaps';
 
 jest.mock('react-native-maps', () => jest.requireActual('./mockMaps'));
-jest.useFakeTimers();
 
 function buildMarker(appearanceKey: string) {
   return (
