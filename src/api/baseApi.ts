@@ -8,7 +8,7 @@ export const API_TAG_TYPES = ['Tags', 'Lists', 'Friendships', 'Blocks'] as const
 
 const MAX_RESULT_AGE_SECONDS = 30;
 
-export type ApiRequest = (client: Client) => Promise<{ data: unknown }>;
+type ApiRequest = (client: Client) => Promise<{ data: unknown }>;
 
 /** A GET request whose last response is stored, and returned while the server is unreachable. */
 export interface OfflineReadableRequest {

@@ -11,7 +11,7 @@ const RESERVED_MARKER_COUNT = 2;
  * `radius` applies at integer zoom levels, so on screen it is between once and twice that value.
  * No map zooms beyond `maxZoom`, so tags at the same coordinates always form a cluster.
  */
-export const CLUSTER_OPTIONS = { radius: 42, extent: TILE_SIZE_POINTS, maxZoom: 22 };
+const CLUSTER_OPTIONS = { radius: 42, extent: TILE_SIZE_POINTS, maxZoom: 22 };
 /** A pin is drawn above its position, so it needs more vertical than horizontal room. */
 const MERGE_DISTANCE_POINTS = { x: 40, y: 54 };
 

@@ -4,7 +4,7 @@ export const NEAR_RADIUS_METERS = 5_000;
 export const WIDENED_RADIUS_METERS = 25_000;
 const MIN_NEAR_TAG_COUNT = 5;
 
-export interface NearTags<Tag> {
+interface NearTags<Tag> {
   tags: Tag[];
   radiusMeters: number;
 }

@@ -8,7 +8,7 @@ export interface TagFilters {
   ownerScope?: 'mine' | 'friends';
 }
 
-export interface FilterableTag {
+interface FilterableTag {
   ownerId: string;
   category: Category;
   subcategory: string | null;

@@ -6,7 +6,7 @@ interface MatchableTag {
   city: string | null;
 }
 
-export interface TagTextEntry<Tag> {
+interface TagTextEntry<Tag> {
   tag: Tag;
   foldedTitle: string;
   foldedText: string;

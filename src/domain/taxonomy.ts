@@ -2,7 +2,7 @@ import type { Category } from '../api/generated';
 import taxonomy from '../api/generated/taxonomy.json';
 import { zCategory } from '../api/generated/zod.gen';
 
-export interface Subcategory {
+interface Subcategory {
   id: string;
   label: string;
 }

@@ -1,5 +1,5 @@
 /** UTF-16 offsets, with `end` exclusive. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../api/generated';
 import { buildCircleBbox, type Coordinates } from '../../domain/geometry';
 import { useServices } from '../../services/ServicesContext';
@@ -16,11 +16,10 @@ const PADDING = { top: PIN_DIAMETERS.glyph, right: 0, bottom: 0, left: 0 };
 interface MiniMapProps {
   position: Coordinates;
   category: Category;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A still map with one pin. Touches and screen readers skip it, so its parent can be a button. */
-export function MiniMap({ position: { lat, lng }, category, style }: MiniMapProps) {
+export function MiniMap({ position: { lat, lng }, category }: MiniMapProps) {
   const { MapMarker } = useServices();
   const theme = useTheme();
   const { cameraRef, fitBbox } = useMapCamera();
@@ -30,7 +29,7 @@ export function MiniMap({ position: { lat, lng }, category, style }: MiniMapProp
   }, [lat, lng, fitBbox]);
 
   return (
-    <View style={[styles.frame, style]} aria-hidden>
+    <View style={styles.frame} aria-hidden>
       <ThemedMapView
         ref={cameraRef}
         initialBbox={buildCircleBbox({ lat, lng }, RADIUS_METERS)}

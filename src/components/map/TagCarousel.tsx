@@ -9,7 +9,8 @@ import {
 } from 'react-native';
 import type { DisplayTagSummary } from '../../domain/tag';
 import { spacing } from '../../styles/tokens';
-import { type ResultAppearance, TagResult } from '../tags/TagResult';
+import { TagPreviewCard } from '../tags/TagPreviewCard';
+import type { TagSummaryAppearance } from '../tags/TagSummaryRow';
 
 /** The screen margin, the gap and the visible edge of the next card. */
 const WIDTH_BESIDE_CARD = 44;
@@ -19,7 +20,7 @@ interface TagCarouselProps {
   selectedTagId: string | null;
   onSelect: (tag: DisplayTagSummary) => void;
   onTagPress: (tag: DisplayTagSummary) => void;
-  getAppearance?: (index: number) => ResultAppearance;
+  getAppearance?: (index: number) => TagSummaryAppearance;
   onEndReached?: () => void;
 }
 
@@ -66,10 +67,10 @@ export function TagCarousel({
       keyExtractor={tag => tag.id}
       renderItem={({ item, index }) => (
         <View style={[styles.item, { width: itemWidth }]}>
-          <TagResult
+          <TagPreviewCard
             {...getAppearance?.(index)}
             tag={item}
-            cardWidth={cardWidth}
+            width={cardWidth}
             onPress={onTagPress}
           />
         </View>

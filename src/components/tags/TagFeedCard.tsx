@@ -51,8 +51,7 @@ export const TagFeedCard = memo(function TagFeedCardContent({ tag }: TagFeedCard
           owner={tag.owner}
         />
         {tag.syncState === 'synced' ? (
-          // The key closes an open menu or dialog when the list recycles this card for another tag.
-          <View key={tag.id} style={styles.menu}>
+          <View style={styles.menu}>
             <TagOverflowMenu tag={tag} />
           </View>
         ) : (

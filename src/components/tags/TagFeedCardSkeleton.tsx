@@ -5,15 +5,13 @@ import { useThemedStyles } from '../../styles/useThemedStyles';
 import { SkeletonBlock } from '../common/SkeletonBlock';
 import { SkeletonGroup } from '../common/SkeletonGroup';
 
-interface TagFeedCardSkeletonProps {
-  count?: number;
-}
+const CARD_COUNT = 2;
 
-export function TagFeedCardSkeleton({ count = 2 }: TagFeedCardSkeletonProps) {
+export function TagFeedCardSkeleton() {
   const styles = useThemedStyles(buildStyles);
   return (
     <SkeletonGroup>
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
         <View key={index} style={styles.card}>
           <View style={styles.author}>
             <SkeletonBlock height={36} radius={radii.radiusFull} width={36} />

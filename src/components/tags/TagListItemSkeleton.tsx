@@ -4,15 +4,13 @@ import { useThemedStyles } from '../../styles/useThemedStyles';
 import { SkeletonGroup } from '../common/SkeletonGroup';
 import { TagSummaryRowSkeleton } from './TagSummaryRowSkeleton';
 
-interface TagListItemSkeletonProps {
-  count?: number;
-}
+const ROW_COUNT = 5;
 
-export function TagListItemSkeleton({ count = 5 }: TagListItemSkeletonProps) {
+export function TagListItemSkeleton() {
   const styles = useThemedStyles(buildStyles);
   return (
     <SkeletonGroup style={styles.list}>
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <TagSummaryRowSkeleton key={index} />
       ))}
     </SkeletonGroup>

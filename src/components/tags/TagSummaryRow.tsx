@@ -1,13 +1,18 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { formatSaveCount, joinMetadata } from '../../domain/formatting';
 import type { DisplayTagSummary } from '../../domain/tag';
+import { useCurrentTag } from '../../hooks/useCurrentTag';
+import { useDistanceMeters } from '../../hooks/useDistanceMeters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsTagSaved } from '../../store/listSelectors';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { MetadataBadge } from '../common/MetadataBadge';
 import { ScalePressable } from '../common/ScalePressable';
 import { StarRating } from '../common/StarRating';
 import { ThemedText } from '../common/ThemedText';
+import { useSaveToList } from '../lists/SaveToListContext';
 import { BookmarkButton } from './BookmarkButton';
 import { LabelBadges } from './LabelBadges';
 import { TagLocationCaption } from './TagLocationCaption';
@@ -22,15 +27,15 @@ import {
 // The thumbnail, plus the margins and padding of a preview card.
 const WIDTH_BESIDE_LABELS = 168;
 
-export interface TagSummaryProps {
-  tag: DisplayTagSummary;
-  onPress: (tag: DisplayTagSummary) => void;
-  onSavePress?: (tag: DisplayTagSummary) => void;
-  isSaved?: boolean;
-  distanceMeters?: number | null;
+export interface TagSummaryAppearance {
   rank?: number;
   /** `browse` shows the city and the status badges; `search` shows the street and the labels. */
   variant?: 'browse' | 'search';
+}
+
+export interface TagSummaryProps extends TagSummaryAppearance {
+  tag: DisplayTagSummary;
+  onPress: (tag: DisplayTagSummary) => void;
 }
 
 interface TagSummaryRowProps extends TagSummaryProps {
@@ -40,11 +45,8 @@ interface TagSummaryRowProps extends TagSummaryProps {
 
 /** The content that TagListItem and TagPreviewCard share. */
 export function TagSummaryRow({
-  tag,
+  tag: listedTag,
   onPress,
-  onSavePress,
-  isSaved = false,
-  distanceMeters = null,
   rank,
   variant = 'browse',
   hasBadges,
@@ -52,6 +54,10 @@ export function TagSummaryRow({
 }: TagSummaryRowProps) {
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
+  const tag = useCurrentTag(listedTag);
+  const distanceMeters = useDistanceMeters(tag);
+  const isSaved = useAppSelector(state => selectIsTagSaved(state, tag.id));
+  const openSaveToList = useSaveToList();
   const street = variant === 'search' ? tag.address.split(',')[0] : undefined;
   const hasLabelBadges =
     variant === 'search' && tag.labels.length > 0 && tag.syncState === 'synced';
@@ -75,7 +81,7 @@ export function TagSummaryRow({
         <View style={styles.details}>
           <ThemedText
             numberOfLines={isLargeText ? 2 : 1}
-            style={onSavePress && styles.titleBesideBookmark}
+            style={styles.titleBesideBookmark}
             variant="headingSmall"
           >
             {tag.title}
@@ -110,14 +116,12 @@ export function TagSummaryRow({
           )}
         </View>
       </ScalePressable>
-      {onSavePress && (
-        <BookmarkButton
-          isSaved={isSaved}
-          onPress={() => onSavePress(tag)}
-          style={styles.bookmark}
-          tagTitle={tag.title}
-        />
-      )}
+      <BookmarkButton
+        isSaved={isSaved}
+        onPress={() => openSaveToList(tag)}
+        style={styles.bookmark}
+        tagTitle={tag.title}
+      />
     </View>
   );
 }

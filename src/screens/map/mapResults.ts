@@ -1,11 +1,11 @@
 import { toApiError } from '../../api/apiErrors';
-import type { ResultAppearance } from '../../components/tags/TagResult';
+import type { TagSummaryAppearance } from '../../components/tags/TagSummaryRow';
 import type { Bbox } from '../../domain/geometry';
 import type { SearchArea } from '../../domain/searchArea';
 import type { SearchTarget } from '../../domain/searchTargets';
 import type { DisplayTagSummary } from '../../domain/tag';
 
-export type ResultsStatus = 'loading' | 'ready' | 'offline' | 'error';
+type ResultsStatus = 'loading' | 'ready' | 'offline' | 'error';
 
 export interface BaseResults {
   status: ResultsStatus;
@@ -18,7 +18,7 @@ export interface BaseResults {
   cameraBbox?: Bbox;
 }
 
-export interface BrowseResults extends BaseResults {
+interface BrowseResults extends BaseResults {
   mode: 'browse';
 }
 
@@ -78,7 +78,10 @@ export function hasPartialFailure({ mode, status, tags }: MapResults): boolean {
   return (status === 'offline' || status === 'error') && (mode === 'browse' || tags.length > 0);
 }
 
-export function getResultAppearance({ mode, status }: MapResults, index: number): ResultAppearance {
+export function getResultAppearance(
+  { mode, status }: MapResults,
+  index: number,
+): TagSummaryAppearance {
   return {
     rank: mode === 'popular' && status !== 'loading' ? index + 1 : undefined,
     variant: mode === 'search' ? 'search' : 'browse',

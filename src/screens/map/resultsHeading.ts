@@ -6,7 +6,7 @@ import { getAreaName } from '../../domain/searchArea';
 import type { SearchTarget } from '../../domain/searchTargets';
 import type { MapResults } from './mapResults';
 
-export interface ResultsHeading {
+interface ResultsHeading {
   icon: IconName;
   title: string;
   detail?: string;

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { loadNextPage } from '../../../api/pagination';
 import { type FeedQuery, useListFeedTagsInfiniteQuery } from '../../../api/tagsApi';
 import { QueryErrorPlaceholder } from '../../../components/common/QueryErrorPlaceholder';
 import { Spinner } from '../../../components/common/Spinner';
@@ -38,12 +39,6 @@ export function ServerFeed({ query, emptyPlaceholder }: ServerFeedProps) {
 
   const tags = useAppSelector(state => applyLocalChanges(state, serverTags), shallowEqual);
 
-  function loadNextPage() {
-    if (feed.hasNextPage && !feed.isFetching) {
-      void feed.fetchNextPage();
-    }
-  }
-
   function renderPlaceholder() {
     if (feed.isError) {
       return <QueryErrorPlaceholder query={feed} />;
@@ -57,7 +52,12 @@ export function ServerFeed({ query, emptyPlaceholder }: ServerFeedProps) {
       {feed.isFetching ? (
         <Spinner label="Loading more" />
       ) : (
-        <TextButton isCompact label="Load more" onPress={loadNextPage} variant="secondary" />
+        <TextButton
+          isCompact
+          label="Load more"
+          onPress={() => loadNextPage(feed)}
+          variant="secondary"
+        />
       )}
     </View>
   );
@@ -65,7 +65,7 @@ export function ServerFeed({ query, emptyPlaceholder }: ServerFeedProps) {
   return (
     <FeedList
       footer={feed.hasNextPage ? footer : null}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(feed)}
       onRefresh={() => feed.refetch({ refetchCachedPages: false })}
       placeholder={renderPlaceholder()}
       tags={tags}

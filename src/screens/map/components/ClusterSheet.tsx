@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ModalBottomSheet } from '../../../components/common/ModalBottomSheet';
 import { TextButton } from '../../../components/common/TextButton';
 import { SaveToListContext, useSaveToList } from '../../../components/lists/SaveToListContext';
-import { TagResult } from '../../../components/tags/TagResult';
+import { TagListItem } from '../../../components/tags/TagListItem';
 import { formatQuantity } from '../../../domain/formatting';
 import type { DisplayTagSummary } from '../../../domain/tag';
 import { spacing } from '../../../styles/tokens';
@@ -36,7 +36,7 @@ export function ClusterSheet({ tags, onTagPress, onClose }: ClusterSheetProps) {
       <SaveToListContext value={openSaveToList}>
         <View style={styles.rows}>
           {tags.slice(0, rowCount).map(tag => (
-            <TagResult key={tag.id} tag={tag} onPress={openTag} />
+            <TagListItem key={tag.id} tag={tag} onPress={openTag} />
           ))}
         </View>
       </SaveToListContext>

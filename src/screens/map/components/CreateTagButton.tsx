@@ -1,13 +1,13 @@
 import { CircleIconButton } from '../../../components/common/CircleIconButton';
 import { useTheme } from '../../../styles/ThemeProvider';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 interface CreateTagButtonProps {
   onPress: () => void;
 }
 
 export function CreateTagButton({ onPress }: CreateTagButtonProps) {
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowWindow();
   const { boxShadow } = useTheme().elevations.elevation2;
   return (
     <CircleIconButton

@@ -1,5 +1,5 @@
 import { ToggleChip } from '../../../components/common/ToggleChip';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { MapController } from '../hooks/useMapController';
 
 interface ModeChipsProps {
@@ -8,7 +8,7 @@ interface ModeChipsProps {
 
 export function ModeChips({ controller }: ModeChipsProps) {
   const { mode, positionRequest, isListVisible, toggleNear, togglePopular } = controller;
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowWindow();
   const variant = isListVisible || isNarrow ? 'chip' : 'mode';
   return (
     <>

@@ -2,8 +2,8 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../components/common/ChipRow';
 import { Spinner } from '../../../components/common/Spinner';
 import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
+import { TagListItem } from '../../../components/tags/TagListItem';
 import { TagListItemSkeleton } from '../../../components/tags/TagListItemSkeleton';
-import { TagResult } from '../../../components/tags/TagResult';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../styles/tokens';
 import type { MapController } from '../hooks/useMapController';
@@ -45,7 +45,7 @@ export function ResultsList({ controller }: ResultsListProps) {
           data={results.tags}
           keyExtractor={tag => tag.id}
           renderItem={({ item, index }) => (
-            <TagResult {...getResultAppearance(results, index)} tag={item} onPress={openTag} />
+            <TagListItem {...getResultAppearance(results, index)} tag={item} onPress={openTag} />
           )}
           ListHeaderComponent={<ResultsListHeader controller={controller} />}
           ListFooterComponent={results.loadMore && <Spinner label="Loading more" />}

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useListNearTagsInfiniteQuery } from '../../../api/mapApi';
+import { loadNextPage } from '../../../api/pagination';
 import { buildCircleBbox, type Coordinates } from '../../../domain/geometry';
 import { findNearTags, NEAR_RADIUS_METERS } from '../../../domain/nearMe';
 import type { DisplayTagSummary } from '../../../domain/tag';
@@ -55,8 +56,6 @@ export function useNearResults(
     cameraBbox,
     retry: () => void query.refetch(),
     loadMore:
-      status === 'ready' && pages && query.hasNextPage
-        ? () => void query.fetchNextPage()
-        : undefined,
+      status === 'ready' && pages && query.hasNextPage ? () => loadNextPage(query) : undefined,
   };
 }

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useSearchTargetsInfiniteQuery } from '../../../api/mapApi';
+import { loadNextPage } from '../../../api/pagination';
 import { getGeocoderBias } from '../../../domain/camera';
 import type { Bbox } from '../../../domain/geometry';
 import { buildOutlineBbox } from '../../../domain/searchArea';
@@ -70,7 +71,6 @@ export function useSearchResults(search: SearchMode | null, filters: TagFilters)
     namedArea: !hasPlacePart && area?.isExactMatch ? area : undefined,
     cameraBbox,
     retry: isAreaPending ? placeSearch.retry : () => void query.refetch(),
-    loadMore:
-      status === 'ready' && query.hasNextPage ? () => void query.fetchNextPage() : undefined,
+    loadMore: status === 'ready' && query.hasNextPage ? () => loadNextPage(query) : undefined,
   };
 }

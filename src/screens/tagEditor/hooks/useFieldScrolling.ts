@@ -7,7 +7,7 @@ export const VALIDATED_FIELD_NAMES = ['title', 'address', 'position', 'labels', 
 
 type FieldName = (typeof VALIDATED_FIELD_NAMES)[number];
 
-export interface FieldScrolling {
+interface FieldScrolling {
   scrollViewRef: RefObject<ScrollView | null>;
   lastFocusedField: FieldName | null;
   /** Returns the props for the field's wrapper, which must be a child of the ScrollView. */
