@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { buildPhoto } from '../../factories/tags';
 import { buildTemporaryPhoto } from '../../fakes/FakePhotoPicker';
 import { pressControl } from '../../support/pressControl';
+import { flushPromises } from '../../support/renderApp';
 import {
   addLibraryPhotos,
+  fillField,
   listServerTags,
   openExistingTagEditor,
   openNewTagEditor,
@@ -60,4 +62,37 @@ test('a failed upload can be retried from its tile', async () => {
   await pressControl('Retry uploading photo 1');
 
   expect(listServerTags(services)[0].photos).toHaveLength(1);
+});
+
+describe('Save during a resize', () => {
+  async function pressSaveDuringResize() {
+    const { services } = await openNewTagEditor();
+    let resize;
+    services.photoResizer.resizePhoto = () =>
+      new Promise((resolve, reject) => (resize = { resolve, reject }));
+    await fillField('Title', 'Maison Aubert');
+    await addLibraryPhotos();
+    await pressControl('Save');
+    return { services, resize };
+  }
+
+  test('saves the tag with the photo once it is resized', async () => {
+    const { services, resize } = await pressSaveDuringResize();
+
+    resize.resolve(buildTemporaryPhoto());
+    await flushPromises();
+
+    expect(await screen.findByText('Tag saved')).toBeOnTheScreen();
+    expect(listServerTags(services)[0].photos).toHaveLength(1);
+  });
+
+  test('saves nothing if the resize fails', async () => {
+    const { services, resize } = await pressSaveDuringResize();
+
+    resize.reject(new Error('The file is not an image'));
+    await flushPromises();
+
+    expect(await screen.findByText("Couldn't add that photo")).toBeOnTheScreen();
+    expect(listServerTags(services)).toEqual([]);
+  });
 });

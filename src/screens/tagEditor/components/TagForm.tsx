@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ConfirmationDialog } from '../../../components/common/ConfirmationDialog';
@@ -38,23 +39,36 @@ export function TagForm({ draft }: TagFormProps) {
   );
   const { saveFailure, saveTag } = useTagSaving(draft, closeEditor);
   const { scrollViewRef, lastFocusedField, buildWrapperProps, scrollToField } = useFieldScrolling();
-  const photoImport = usePhotoImport(photo =>
-    form.setValue('photos', [...form.getValues('photos'), photo]),
-  );
+  const [isSaveRequested, setIsSaveRequested] = useState(false);
+  const photoImport = usePhotoImport({
+    onSuccess: photo => form.setValue('photos', [...form.getValues('photos'), photo]),
+    // The editor stays open, so that the user notices the missing photo.
+    onFailure: () => setIsSaveRequested(false),
+  });
+  const hasPendingPhotos = photoImport.pendingCount > 0;
 
   function scrollToFirstError(errors: FieldErrors<TagFormValues>) {
     scrollToField(VALIDATED_FIELD_NAMES.find(fieldName => errors[fieldName]) ?? 'title');
   }
+
+  // A requested save waits for the photos that are being resized.
+  const submitForm = useEffectEvent(() => form.handleSubmit(saveTag, scrollToFirstError)());
+  useEffect(() => {
+    if (isSaveRequested && !hasPendingPhotos) {
+      setIsSaveRequested(false);
+      void submitForm();
+    }
+  }, [isSaveRequested, hasPendingPhotos]);
 
   return (
     <ScreenScaffold
       banner={saveFailure && <SaveFailureBanner failure={saveFailure} />}
       headerRight={
         <TextButton
-          isBusy={photoImport.pendingCount > 0}
+          isBusy={isSaveRequested && hasPendingPhotos}
           isCompact
           label="Save"
-          onPress={() => void form.handleSubmit(saveTag, scrollToFirstError)()}
+          onPress={() => setIsSaveRequested(true)}
         />
       }
       title={draft.isNewTag ? 'New tag' : 'Edit tag'}

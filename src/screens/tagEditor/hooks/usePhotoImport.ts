@@ -16,7 +16,12 @@ export interface PhotoImport {
   addPhotos: (origin: PhotoOrigin, maxCount: number) => Promise<void>;
 }
 
-export function usePhotoImport(onPhotoImported: (photo: DisplayPhoto) => void): PhotoImport {
+interface PhotoImportHandlers {
+  onSuccess: (photo: DisplayPhoto) => void;
+  onFailure: () => void;
+}
+
+export function usePhotoImport({ onSuccess, onFailure }: PhotoImportHandlers): PhotoImport {
   const dispatch = useAppDispatch();
   const { photoPicker } = useServices();
   const showToast = useToast();
@@ -47,9 +52,10 @@ export function usePhotoImport(onPhotoImported: (photo: DisplayPhoto) => void): 
     // Sequential, since each resize holds a full-resolution bitmap in memory.
     for (const { uri } of pickedPhotos) {
       try {
-        onPhotoImported(await dispatch(importPhoto(uri)));
+        onSuccess(await dispatch(importPhoto(uri)));
       } catch {
         showToast("Couldn't add that photo");
+        onFailure();
       }
       setPendingCount(count => count - 1);
     }
