@@ -142,6 +142,20 @@ test('a card of the last page opens offline after a restart', async () => {
   expect(screen.getByRole('heading', { name: 'Pizzeria Rossa' })).toBeOnTheScreen();
 });
 
+test('a card whose tag was found unavailable is absent after an offline restart', async () => {
+  const { restartApp, services } = await openFriendsFeed();
+  services.api.clearResponse('GET /tags/feed');
+  await pressControl('Pizzeria Rossa');
+  await screen.findByText("This tag isn't available");
+  await flushPromises();
+  services.api.isReachable = false;
+
+  await restartApp();
+  await selectSegment('Friends');
+
+  expect(await screen.findByText('Nothing from friends yet')).toBeOnTheScreen();
+});
+
 test('a segment that was never loaded says that the user is offline', async () => {
   const { services } = await renderApp();
   services.api.isReachable = false;

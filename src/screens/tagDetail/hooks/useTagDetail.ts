@@ -1,8 +1,13 @@
+import { useEffect } from 'react';
 import { toApiError } from '../../../api/apiErrors';
+import { baseApi } from '../../../api/baseApi';
 import { selectFeedTag, useGetTagQuery } from '../../../api/tagsApi';
 import { type DisplayTag, toDisplayTag } from '../../../domain/tag';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { logBackgroundError } from '../../../store/logBackgroundError';
+import { revalidateOfflineCopies } from '../../../store/offlineCopies';
 import { selectOwnTag, selectSavedTag } from '../../../store/tagSelectors';
+import { runSync } from '../../../sync/runSync';
 
 type TagDetailState =
   | { status: 'ready'; tag: DisplayTag }
@@ -12,6 +17,7 @@ type TagDetailState =
 
 /** Reads an own tag from the store. Another user's comes from the server, or until then a cache. */
 export function useTagDetail(tagId: string): TagDetailState {
+  const dispatch = useAppDispatch();
   const ownTag = useAppSelector(state => selectOwnTag(state, tagId));
   const savedTag = useAppSelector(state => selectSavedTag(state, tagId));
   const feedTag = useAppSelector(state => selectFeedTag(state, tagId));
@@ -24,11 +30,21 @@ export function useTagDetail(tagId: string): TagDetailState {
     refetchOnMountOrArgChange: true,
     skip: ownTag !== undefined,
   });
+  const isUnavailable = fetchedTag === null;
+
+  // No live update reports a stranger's change, so the tag's pin, card and copies may remain.
+  useEffect(() => {
+    if (isUnavailable) {
+      dispatch(baseApi.util.invalidateTags(['Tags', 'Lists']));
+      dispatch(revalidateOfflineCopies()).catch(logBackgroundError);
+      void dispatch(runSync({ isRefresh: true }));
+    }
+  }, [dispatch, isUnavailable, tagId]);
 
   if (ownTag) {
     return { status: 'ready', tag: ownTag };
   }
-  if (fetchedTag === null) {
+  if (isUnavailable) {
     return { status: 'unavailable' };
   }
   const serverTag = fetchedTag ?? feedTag;
