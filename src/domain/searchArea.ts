@@ -29,10 +29,14 @@ export function getAreaName({ label }: SearchArea): string {
   return label.split(',')[0] ?? label;
 }
 
+export function isRegionOrCountry({ placeType }: SearchArea): boolean {
+  return placeType === 'region' || placeType === 'country';
+}
+
 /** Returns a circle around the bbox of a town, and the bbox with rounded corners otherwise. */
-function buildAreaShape({ bbox, placeType }: SearchArea): RoundedRectangle {
-  const { left, top, right, bottom } = projectBbox(bbox);
-  if (placeType === 'country' || placeType === 'region') {
+function buildAreaShape(area: SearchArea): RoundedRectangle {
+  const { left, top, right, bottom } = projectBbox(area.bbox);
+  if (isRegionOrCountry(area)) {
     const cornerRadius = Math.min(right - left, bottom - top) * CORNER_RADIUS_RATIO;
     return { left, top, right, bottom, cornerRadius };
   }

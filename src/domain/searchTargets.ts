@@ -1,11 +1,13 @@
-import { type Bbox, buildCircleBbox, type Coordinates } from './geometry';
+import { type Bbox, buildCircleBbox, type Coordinates, isInsideBbox } from './geometry';
 import { NEAR_RADIUS_METERS, WIDENED_RADIUS_METERS } from './nearMe';
 import type { SearchArea } from './searchArea';
 import type { SearchQuery } from './searchQuery';
+import type { DisplayTagSummary } from './tag';
+import { buildTagTextIndex, findMatchingTags } from './tagMatching';
 
 /** One interpretation of a query: a keyword, and the box in which to search for it. */
 export type SearchTarget = { keyword: string; bbox: Bbox } & (
-  { scope: 'viewport' | 'device' } | { scope: 'place'; area: SearchArea }
+  { scope: 'viewport' | 'device' | 'world' } | { scope: 'place'; area: SearchArea }
 );
 
 interface SearchContext {
@@ -13,16 +15,20 @@ interface SearchContext {
   /** The geocoder's best match for the place part of the query. */
   area?: SearchArea;
   devicePosition?: Coordinates;
+  isWorldwide?: boolean;
 }
 
 /**
- * Returns the interpretations of `query` in the order in which to try them. The whole text in the
- * viewport is always one of them, because a title can contain a separator: "Hole in the Wall".
+ * Returns the interpretations of `query` in the order in which to try them. The whole text is
+ * always one of them, because a title can contain a separator: "Hole in the Wall".
  */
 export function listSearchTargets(
   { text, keyword, scope }: SearchQuery,
-  { viewportBbox, area, devicePosition }: SearchContext,
+  { viewportBbox, area, devicePosition, isWorldwide }: SearchContext,
 ): SearchTarget[] {
+  if (isWorldwide) {
+    return [{ scope: 'world', keyword: text, bbox: [-180, -90, 180, 90] }];
+  }
   const viewportTarget: SearchTarget = { scope: 'viewport', keyword: text, bbox: viewportBbox };
   if (scope === 'device' && devicePosition) {
     return [
@@ -39,7 +45,10 @@ export function listSearchTargets(
   return [viewportTarget];
 }
 
-/** Returns the target that the empty state describes when none of `targets` has results. */
-export function findEmptyStateTarget(targets: readonly SearchTarget[]): SearchTarget | undefined {
-  return targets.find(target => target.scope !== 'viewport') ?? targets[0];
+/** Matches `tags` on the device, without the server's synonyms and typo correction. */
+export function findTargetMatches(
+  tags: readonly DisplayTagSummary[],
+  { keyword, bbox }: SearchTarget,
+): DisplayTagSummary[] {
+  return findMatchingTags(buildTagTextIndex(tags.filter(tag => isInsideBbox(tag, bbox))), keyword);
 }

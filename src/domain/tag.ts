@@ -60,6 +60,15 @@ export function toDisplayTag(tag: Tag): DisplayTag {
   return { ...tag, photos, thumbnail: photos[0]?.thumbnail ?? null, syncState: 'synced' };
 }
 
+/** Returns `tags`, followed by those of `additionalTags` whose ids are not among them. */
+export function mergeTags(
+  tags: readonly DisplayTagSummary[],
+  additionalTags: readonly DisplayTagSummary[],
+): DisplayTagSummary[] {
+  const tagIds = new Set(tags.map(tag => tag.id));
+  return [...tags, ...additionalTags.filter(tag => !tagIds.has(tag.id))];
+}
+
 export function pickTagFields(tag: TagFields): TagFields {
   return {
     title: tag.title,

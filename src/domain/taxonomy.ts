@@ -1,6 +1,7 @@
 import type { Category } from '../api/generated';
 import taxonomy from '../api/generated/taxonomy.json';
 import { zCategory } from '../api/generated/zod.gen';
+import { foldText } from './textMatching';
 
 interface Subcategory {
   id: string;
@@ -10,6 +11,13 @@ interface Subcategory {
 export const CATEGORIES: Category[] = zCategory.options;
 
 const categoryById = new Map(taxonomy.categories.map(category => [category.id, category]));
+
+const foldedTerms = new Set(
+  [
+    ...taxonomy.categories.flatMap(category => category.subcategories.map(({ label }) => label)),
+    ...Object.entries(taxonomy.synonyms).flat(2),
+  ].map(foldText),
+);
 
 export function getCategoryLabel(category: Category): string {
   return categoryById.get(category)?.label ?? category;
@@ -23,4 +31,9 @@ export function getSubcategories(category: Category): Subcategory[] {
 export function getSubcategoryLabel(category: Category, subcategory: string | null): string {
   const match = getSubcategories(category).find(({ id }) => id === subcategory);
   return match?.label ?? getCategoryLabel(category);
+}
+
+/** True when `text` is a subcategory or a synonym, such as "bar" or "coffee". */
+export function isTaxonomyTerm(text: string): boolean {
+  return foldedTerms.has(foldText(text));
 }

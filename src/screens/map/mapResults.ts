@@ -1,7 +1,7 @@
 import { toApiError } from '../../api/apiErrors';
 import type { TagSummaryAppearance } from '../../components/tags/TagSummaryRow';
 import type { Bbox } from '../../domain/geometry';
-import type { SearchArea } from '../../domain/searchArea';
+import { isRegionOrCountry, type SearchArea } from '../../domain/searchArea';
 import type { SearchTarget } from '../../domain/searchTargets';
 import type { DisplayTagSummary } from '../../domain/tag';
 
@@ -78,12 +78,14 @@ export function hasPartialFailure({ mode, status, tags }: MapResults): boolean {
   return (status === 'offline' || status === 'error') && (mode === 'browse' || tags.length > 0);
 }
 
-export function getResultAppearance(
-  { mode, status }: MapResults,
-  index: number,
-): TagSummaryAppearance {
+/** True when the results can be in different towns, so that a street alone would not locate one. */
+function isWiderThanTown(target: SearchTarget | undefined): boolean {
+  return target?.scope === 'place' ? isRegionOrCountry(target.area) : target?.scope === 'world';
+}
+
+export function getResultAppearance(results: MapResults, index: number): TagSummaryAppearance {
   return {
-    rank: mode === 'popular' && status !== 'loading' ? index + 1 : undefined,
-    variant: mode === 'search' ? 'search' : 'browse',
+    rank: results.mode === 'popular' && results.status !== 'loading' ? index + 1 : undefined,
+    variant: results.mode === 'search' && !isWiderThanTown(results.target) ? 'search' : 'browse',
   };
 }

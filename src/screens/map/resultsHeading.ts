@@ -13,10 +13,16 @@ interface ResultsHeading {
 }
 
 export function describeSearchScope(target: SearchTarget | undefined): string {
-  if (target?.scope === 'place') {
-    return `in ${getAreaName(target.area)}`;
+  switch (target?.scope) {
+    case 'place':
+      return `in ${getAreaName(target.area)}`;
+    case 'device':
+      return 'near you';
+    case 'world':
+      return 'worldwide';
+    default:
+      return 'in this area';
   }
-  return target?.scope === 'device' ? 'near you' : 'in this area';
 }
 
 function describeCount({ tags, loadMore }: MapResults, noun: string): string {

@@ -17,6 +17,7 @@ export interface Notice {
   title: string;
   message?: string;
   action?: NoticeAction;
+  secondaryAction?: NoticeAction;
 }
 
 interface NoticeHandlers {
@@ -24,6 +25,7 @@ interface NoticeHandlers {
   clearFilters?: () => void;
   createTag: () => void;
   submitSearch: (text: string) => void;
+  searchEverywhere: () => void;
   showArea: (area: SearchArea) => void;
 }
 
@@ -31,7 +33,7 @@ const TRY_ANOTHER_AREA_MESSAGE = 'Zoom out or try another area.';
 
 function buildEmptySearchNotice(
   { target, unknownPlaceName, namedArea, keyword }: SearchResults,
-  { submitSearch, showArea }: NoticeHandlers,
+  { submitSearch, searchEverywhere, showArea }: NoticeHandlers,
 ): Notice {
   if (unknownPlaceName !== undefined) {
     return {
@@ -40,14 +42,19 @@ function buildEmptySearchNotice(
       action: { label: 'Search this area', onPress: () => submitSearch(keyword) },
     };
   }
+  const actions: NoticeAction[] = [];
+  if (namedArea) {
+    actions.push({ label: `Go to ${getAreaName(namedArea)}`, onPress: () => showArea(namedArea) });
+  }
+  if (target?.scope === 'viewport') {
+    actions.push({ label: 'Search everywhere', onPress: searchEverywhere });
+  }
   return {
     icon: 'magnify-close',
-    title: `No results for “${keyword}”`,
+    title: `No results for “${target?.keyword ?? keyword}”`,
     message: `Nothing matches ${describeSearchScope(target)}.`,
-    action: namedArea && {
-      label: `Go to ${getAreaName(namedArea)}`,
-      onPress: () => showArea(namedArea),
-    },
+    action: actions[0],
+    secondaryAction: actions[1],
   };
 }
 
@@ -99,6 +106,10 @@ export function buildResultsNotice(results: MapResults, handlers: NoticeHandlers
   const notice = buildEmptyNotice(results, handlers);
   const isPlaceUnknown = results.mode === 'search' && results.unknownPlaceName !== undefined;
   return handlers.clearFilters && !isPlaceUnknown
-    ? { ...notice, action: { label: 'Clear filters', onPress: handlers.clearFilters } }
+    ? {
+        ...notice,
+        action: { label: 'Clear filters', onPress: handlers.clearFilters },
+        secondaryAction: notice.action,
+      }
     : notice;
 }

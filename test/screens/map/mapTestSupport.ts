@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Tag } from '../../../src/api/generated';
+import { formatBbox } from '../../../src/domain/geometry';
+import { moveMap } from '../../fakes/FakeMap';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
-import { CHICAGO_CENTER } from '../../fakes/places';
+import { CHICAGO_AREA, CHICAGO_CENTER } from '../../fakes/places';
 import { pressControl } from '../../support/pressControl';
 import { flushPromises, renderApp } from '../../support/renderApp';
 
@@ -26,9 +28,26 @@ export async function renderMap(ownTags: Partial<Tag>[] = [], services = createF
   return app;
 }
 
+/** Renders the map on Chicago. The server returns `tag` only for the keyword `q` in `bbox`. */
+export async function renderMapWithMatch(q, bbox, tag) {
+  const { services } = await renderMap();
+  services.api.setResponse('GET /search', ({ query }) => {
+    const isMatch = query.q === q && query.bbox === formatBbox(bbox) && !query.category;
+    return buildTagPage(isMatch ? [tag] : []);
+  });
+  moveMap(CHICAGO_AREA.bbox);
+  return services;
+}
+
 export async function setOnline(services: FakeServices, isOnline: boolean) {
   services.api.isReachable = isOnline;
   act(() => services.connectivity.setOnline(isOnline));
+  await flushPromises();
+}
+
+export async function saveNewTag(title) {
+  fireEvent.changeText(await screen.findByLabelText('Title'), title);
+  await pressControl('Save');
   await flushPromises();
 }
 

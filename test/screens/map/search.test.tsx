@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { buildCircleBbox, formatBbox, isInsideBbox } from '../../../src/domain/geometry';
+import { buildCircleBbox, isInsideBbox } from '../../../src/domain/geometry';
 import { buildAreaOutline } from '../../../src/domain/searchArea';
 import { buildTag } from '../../factories/tags';
 import { getMapPolygons, getMapViewport, moveMap } from '../../fakes/FakeMap';
@@ -11,6 +11,7 @@ import {
   buildTagPage,
   getSearchField,
   renderMap,
+  renderMapWithMatch,
   setOnline,
   submitQuery,
   toggleChip,
@@ -20,17 +21,6 @@ jest.useFakeTimers();
 
 const PIZZERIA = buildTag({ title: 'Pizzeria Rossa', ...MILAN_CENTER });
 const PUB = buildTag({ title: 'Hole in the Wall', ...CHICAGO_CENTER });
-
-/** Renders the map on Chicago. The server returns `tag` only for the keyword `q` in `bbox`. */
-async function renderMapWithMatch(q, bbox, tag) {
-  const { services } = await renderMap();
-  services.api.setResponse('GET /search', ({ query }) => {
-    const isMatch = query.q === q && query.bbox === formatBbox(bbox) && !query.category;
-    return buildTagPage(isMatch ? [tag] : []);
-  });
-  moveMap(CHICAGO_AREA.bbox);
-  return services;
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -119,16 +109,6 @@ test('"Search this area" repeats a query where the camera has moved', async () =
   await pressControl('Search this area');
 
   expect(await screen.findByText('1 result in this area')).toBeOnTheScreen();
-});
-
-test('a place name without results offers to go to that place', async () => {
-  await renderMap();
-  await submitQuery('Milan');
-  await screen.findByText('No results for “Milan”');
-
-  await pressControl('Go to Milan');
-
-  expect(getMapViewport().bbox).toEqual(MILAN_AREA.bbox);
 });
 
 test('"Clear filters" restores the results that a filter removed', async () => {

@@ -8,7 +8,7 @@ import { spacing } from '../../../styles/tokens';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 import type { Notice } from '../resultsNotice';
 
-export function NoticeCard({ icon, hue, title, message, action }: Notice) {
+export function NoticeCard({ icon, hue, title, message, action, secondaryAction }: Notice) {
   const cardStyles = useThemedStyles(buildPreviewCardStyles);
   const isLargeText = useIsLargeText();
   return (
@@ -23,7 +23,12 @@ export function NoticeCard({ icon, hue, title, message, action }: Notice) {
             {message}
           </ThemedText>
         )}
-        {action && <TextButton {...action} variant="link" isCompact style={styles.action} />}
+        {action && (
+          <View style={styles.actions}>
+            <TextButton {...action} variant="link" isCompact />
+            {secondaryAction && <TextButton {...secondaryAction} variant="link" isCompact />}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -36,6 +41,12 @@ const styles = StyleSheet.create({
     gap: spacing.space12,
     padding: spacing.space16,
   },
-  details: { alignItems: 'flex-start', flex: 1, gap: 2 },
-  action: { marginBottom: -10, marginTop: -6 },
+  details: { flex: 1, gap: 2 },
+  actions: {
+    columnGap: spacing.space16,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginBottom: -10,
+    marginTop: -6,
+  },
 });

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { TextButton } from '../../../components/common/TextButton';
 import { MapPill } from '../../../components/map/MapPill';
 import { hasViewportMoved } from '../../../domain/camera';
+import { isInsideBbox } from '../../../domain/geometry';
+import { getAreaName } from '../../../domain/searchArea';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { selectIsOnline } from '../../../store/deviceSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -21,7 +23,7 @@ interface StatusPillProps {
 
 /** The one message or action under the filter chips. */
 export function StatusPill({ controller, canReportEmptyArea }: StatusPillProps) {
-  const { mode, results, viewport, submitSearch } = controller;
+  const { mode, results, viewport, submitSearch, showArea } = controller;
   const styles = useThemedStyles(buildStyles);
   const isOnline = useAppSelector(selectIsOnline);
   const isLoading = results.status === 'loading';
@@ -48,16 +50,29 @@ export function StatusPill({ controller, canReportEmptyArea }: StatusPillProps) 
   if (results.mode === 'near' && results.tags.length > 0) {
     return <MapPill {...buildResultsHeading(results)} iconColor="infoFg" />;
   }
-  const isViewportSearch = results.mode === 'search' && results.target?.scope === 'viewport';
-  if (isViewportSearch && mode.type === 'search' && hasViewportMoved(mode.viewport, viewport)) {
+  if (results.mode !== 'search' || mode.type !== 'search' || results.target?.scope !== 'viewport') {
+    return null;
+  }
+  const buttonProps = { variant: 'plain', isCompact: true, style: styles.button } as const;
+  if (hasViewportMoved(mode.viewport, viewport)) {
     return (
       <TextButton
+        {...buttonProps}
         label="Search this area"
         icon="refresh"
-        variant="plain"
-        isCompact
-        style={styles.searchButton}
         onPress={() => submitSearch(mode.query.text)}
+      />
+    );
+  }
+  // Typo correction can match a place name with unrelated tags: "Paris" with "parks".
+  const { namedArea } = results;
+  if (namedArea && results.tags.length > 0 && !isInsideBbox(viewport.center, namedArea.bbox)) {
+    return (
+      <TextButton
+        {...buttonProps}
+        label={`Go to ${getAreaName(namedArea)}`}
+        icon="map-marker-radius"
+        onPress={() => showArea(namedArea)}
       />
     );
   }
@@ -66,7 +81,7 @@ export function StatusPill({ controller, canReportEmptyArea }: StatusPillProps) 
 
 const buildStyles = ({ colors, elevations }: Theme) =>
   StyleSheet.create({
-    searchButton: {
+    button: {
       ...elevations.elevation2,
       alignSelf: 'center',
       backgroundColor: colors.bgElevated,

@@ -12,6 +12,7 @@ export interface SearchMode {
   /** The suggestion that the user chose for the place part. */
   chosenArea?: SearchArea;
   devicePosition?: Coordinates;
+  isWorldwide?: boolean;
 }
 
 export type MapMode =
@@ -27,6 +28,8 @@ export interface MapModeControls {
   toggleNear: () => void;
   togglePopular: () => void;
   submitSearch: (text: string, chosenArea?: SearchArea) => void;
+  /** Repeats the current search without a limit on its area. */
+  searchEverywhere: () => void;
 }
 
 const BROWSE_MODE: MapMode = { type: 'browse' };
@@ -76,5 +79,19 @@ export function useMapMode(viewport: Viewport): MapModeControls {
     }
   }
 
-  return { mode, positionRequest, resetMode, toggleNear, togglePopular, submitSearch };
+  function searchEverywhere() {
+    if (mode.type === 'search') {
+      enterMode({ ...mode, isWorldwide: true });
+    }
+  }
+
+  return {
+    mode,
+    positionRequest,
+    resetMode,
+    toggleNear,
+    togglePopular,
+    submitSearch,
+    searchEverywhere,
+  };
 }

@@ -48,7 +48,7 @@ export function useMapResults(
     filters,
     viewer,
   );
-  const search = useSearchResults(mode.type === 'search' ? mode : null, filters);
+  const search = useSearchResults(mode.type === 'search' ? mode : null, filters, viewer);
   const rankedResults = mode.type === 'browse' ? null : { near, popular, search }[mode.type];
   const rankedTags = rankedResults?.tags;
 

@@ -2,11 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useListMapTagsQuery } from '../../../api/mapApi';
 import type { MarkerRegion } from '../../../domain/markerRegion';
+import { mergeTags } from '../../../domain/tag';
 import { filterTags, type TagFilters } from '../../../domain/tagFilters';
 import { selectIsOnline } from '../../../store/deviceSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { type BaseResults, getResultsStatus, NO_TAGS } from '../mapResults';
 import type { DeviceTags } from './useDeviceTags';
+import { useLastDefinedValue } from './useLastDefinedValue';
 
 /**
  * Reads the other users' tags in `region`. The last response stays while the next one loads. When
@@ -19,21 +21,24 @@ export function useOtherUsersTags(
 ): BaseResults {
   const isOnline = useAppSelector(selectIsOnline);
   const isExcluded = filters.ownerScope === 'mine';
-  const query = useListMapTagsQuery(
-    region && !isExcluded ? { bbox: region.bbox, filters } : skipToken,
+  // A skipped query keeps its last response, even if a tag in it becomes unreadable. The last
+  // arguments therefore stay subscribed, so that live updates reach that response.
+  const queryArgs = useLastDefinedValue(
+    useMemo(
+      () => (region && !isExcluded ? { bbox: region.bbox, filters } : undefined),
+      [region, isExcluded, filters],
+    ),
   );
-  const { currentData, data: lastData = NO_TAGS } = query;
+  const query = useListMapTagsQuery(queryArgs ?? skipToken);
+  const { data: lastData = NO_TAGS } = query;
+  const isCurrent = query.currentData !== undefined && queryArgs?.filters === filters;
   const status = isExcluded ? 'ready' : getResultsStatus(query, isOnline);
   const hasFailed = status === 'offline' || status === 'error';
 
   const tags = useMemo(() => {
-    const serverTags = currentData ?? filterTags(lastData, filters, viewer);
-    if (!hasFailed) {
-      return serverTags;
-    }
-    const serverTagIds = new Set(serverTags.map(tag => tag.id));
-    return [...serverTags, ...savedTags.filter(tag => !serverTagIds.has(tag.id))];
-  }, [currentData, lastData, filters, viewer, hasFailed, savedTags]);
+    const serverTags = isCurrent ? lastData : filterTags(lastData, filters, viewer);
+    return hasFailed ? mergeTags(serverTags, savedTags) : serverTags;
+  }, [isCurrent, lastData, filters, viewer, hasFailed, savedTags]);
 
   return { status, tags, retry: () => void query.refetch() };
 }

@@ -6,6 +6,7 @@ import { filterTags, type TagFilters, type Viewer } from '../../../domain/tagFil
 import { selectIsOnline } from '../../../store/deviceSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { getResultsStatus, NO_TAGS, type PopularResults } from '../mapResults';
+import { useExistingTags } from './useExistingTags';
 
 export function usePopularResults(
   bbox: Bbox | null,
@@ -17,13 +18,14 @@ export function usePopularResults(
   const { currentData = NO_TAGS, data: lastData = NO_TAGS } = query;
   const status = getResultsStatus(query, isOnline);
 
-  const tags = useMemo(() => {
+  const rankedTags = useMemo(() => {
     if (status === 'loading' && bbox) {
       // The pins of the previous ranking stay while the next one loads.
       return filterTags(lastData, filters, viewer).filter(tag => isInsideBbox(tag, bbox));
     }
     return status === 'offline' ? NO_TAGS : currentData;
   }, [status, bbox, currentData, lastData, filters, viewer]);
+  const tags = useExistingTags(rankedTags);
 
   return { mode: 'popular', status, tags, retry: () => void query.refetch() };
 }

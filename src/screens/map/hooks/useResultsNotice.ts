@@ -6,7 +6,7 @@ import type { MapController } from './useMapController';
 /** Returns the notice that replaces the carousel or the list, if any. */
 export function useResultsNotice(controller: MapController): Notice | null {
   const navigation = useNavigation();
-  const { results, filters, setFilters, createTag, submitSearch, showArea } = controller;
+  const { results, filters, setFilters } = controller;
 
   if (controller.hasFirstTagPrompt) {
     return {
@@ -20,5 +20,5 @@ export function useResultsNotice(controller: MapController): Notice | null {
     return null;
   }
   const clearFilters = hasFilters(filters) ? () => setFilters(NO_FILTERS) : undefined;
-  return buildResultsNotice(results, { clearFilters, createTag, submitSearch, showArea });
+  return buildResultsNotice(results, { ...controller, clearFilters });
 }

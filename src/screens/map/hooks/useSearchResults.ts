@@ -1,65 +1,86 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useSearchTargetsInfiniteQuery } from '../../../api/mapApi';
 import { loadNextPage } from '../../../api/pagination';
-import { getGeocoderBias } from '../../../domain/camera';
-import type { Bbox } from '../../../domain/geometry';
+import { buildNeighborhoodBbox } from '../../../domain/camera';
+import type { Bbox, Coordinates } from '../../../domain/geometry';
 import { buildOutlineBbox } from '../../../domain/searchArea';
-import { getGeocoderText } from '../../../domain/searchQuery';
-import {
-  findEmptyStateTarget,
-  listSearchTargets,
-  type SearchTarget,
-} from '../../../domain/searchTargets';
-import type { TagFilters } from '../../../domain/tagFilters';
-import { usePlaceSearch } from '../../../hooks/usePlaceSearch';
+import { findTargetMatches, type SearchTarget } from '../../../domain/searchTargets';
+import { mergeTags } from '../../../domain/tag';
+import { filterTags, type TagFilters, type Viewer } from '../../../domain/tagFilters';
 import { selectIsOnline } from '../../../store/deviceSlice';
 import { useAppSelector } from '../../../store/hooks';
+import { selectOwnTags } from '../../../store/tagSelectors';
 import { getResultsStatus, NO_TAGS, type SearchResults } from '../mapResults';
+import { useExistingTags } from './useExistingTags';
 import { useLastDefinedValue } from './useLastDefinedValue';
 import type { SearchMode } from './useMapMode';
+import { useSearchTargets } from './useSearchTargets';
 
-function buildCameraBbox(target: SearchTarget | undefined): Bbox | undefined {
-  if (target?.scope === 'place') {
-    return buildOutlineBbox(target.area);
-  }
-  return target?.scope === 'device' ? target.bbox : undefined;
+/** The box keeps its identity when the results reload, so that the camera does not move again. */
+function useCameraBbox(target?: SearchTarget, firstResult?: Coordinates): Bbox | undefined {
+  const { lat, lng } = (target?.scope === 'world' ? firstResult : undefined) ?? {};
+  return useMemo(() => {
+    if (lat !== undefined && lng !== undefined) {
+      return buildNeighborhoodBbox({ lat, lng });
+    }
+    if (target?.scope === 'place') {
+      return buildOutlineBbox(target.area);
+    }
+    return target?.scope === 'device' ? target.bbox : undefined;
+  }, [target, lat, lng]);
 }
 
-export function useSearchResults(search: SearchMode | null, filters: TagFilters): SearchResults {
+/** Returns the matches among the user's unsynced tags, followed by the server's results. */
+export function useSearchResults(
+  search: SearchMode | null,
+  filters: TagFilters,
+  viewer: Viewer,
+): SearchResults {
   const isOnline = useAppSelector(selectIsOnline);
-  const geocoderText = search && !search.chosenArea ? getGeocoderText(search.query) : '';
-  const placeSearch = usePlaceSearch(geocoderText, search && getGeocoderBias(search.viewport));
-  const area = placeSearch.status === 'ready' ? placeSearch.places[0] : search?.chosenArea;
-  const hasPlacePart = search?.query.scope === 'place';
-  const isAreaPending = hasPlacePart && !area && placeSearch.status !== 'ready';
-
-  const targets = useMemo(() => {
-    if (search === null || isAreaPending) {
-      return [];
-    }
-    const { query, viewport, devicePosition } = search;
-    return listSearchTargets(query, { viewportBbox: viewport.bbox, area, devicePosition });
-  }, [search, isAreaPending, area]);
-
+  const unsyncedTags = useAppSelector(state => {
+    const ownTags = search ? selectOwnTags(state) : NO_TAGS;
+    return filterTags(
+      ownTags.filter(tag => tag.syncState !== 'synced'),
+      filters,
+      viewer,
+    );
+  }, shallowEqual);
+  const { targets, pendingPlaceSearch, unknownPlaceName, namedArea } = useSearchTargets(search);
   const query = useSearchTargetsInfiniteQuery(
     targets.length > 0 ? { targets, filters } : skipToken,
   );
   const pages = query.currentData?.pages;
-  const hasGeocoderFailed = isAreaPending && placeSearch.status === 'offline';
-  const status = hasGeocoderFailed ? 'offline' : getResultsStatus(query, isOnline);
-  const tags = useMemo(
-    () => (status !== 'offline' && pages ? pages.flatMap(page => page.tags) : NO_TAGS),
-    [status, pages],
-  );
+  const status =
+    pendingPlaceSearch?.status === 'offline' ? 'offline' : getResultsStatus(query, isOnline);
+
+  const resolvedTarget = useMemo(() => {
+    const [firstPage] = pages ?? [];
+    if (!firstPage) {
+      return undefined;
+    }
+    if (firstPage.targetIndex !== null) {
+      return targets[firstPage.targetIndex];
+    }
+    return (
+      targets.find(candidate => findTargetMatches(unsyncedTags, candidate).length > 0) ?? targets[0]
+    );
+  }, [pages, targets, unsyncedTags]);
+
+  const matches = useMemo(() => {
+    if (status === 'offline' || !pages || !resolvedTarget) {
+      return NO_TAGS;
+    }
+    const serverTags = pages.flatMap(page => page.tags);
+    return mergeTags(findTargetMatches(unsyncedTags, resolvedTarget), serverTags);
+  }, [status, pages, resolvedTarget, unsyncedTags]);
+  const tags = useExistingTags(matches);
 
   // The shading and the camera stay while a filter change reloads the same targets.
-  const targetIndex = pages?.[0]?.targetIndex;
-  const lastTarget = useLastDefinedValue(
-    targetIndex === null ? findEmptyStateTarget(targets) : targets[targetIndex ?? -1],
-  );
+  const lastTarget = useLastDefinedValue(resolvedTarget);
   const target = targets.find(candidate => candidate === lastTarget);
-  const cameraBbox = useMemo(() => buildCameraBbox(target), [target]);
+  const cameraBbox = useCameraBbox(target, tags[0]);
 
   return {
     mode: 'search',
@@ -67,10 +88,10 @@ export function useSearchResults(search: SearchMode | null, filters: TagFilters)
     tags,
     keyword: search?.query.keyword ?? '',
     target,
-    unknownPlaceName: hasPlacePart && !area ? geocoderText : undefined,
-    namedArea: !hasPlacePart && area?.isExactMatch ? area : undefined,
+    unknownPlaceName,
+    namedArea,
     cameraBbox,
-    retry: isAreaPending ? placeSearch.retry : () => void query.refetch(),
+    retry: pendingPlaceSearch?.retry ?? (() => void query.refetch()),
     loadMore: status === 'ready' && query.hasNextPage ? () => loadNextPage(query) : undefined,
   };
 }
