@@ -39,9 +39,11 @@ export function findFriendship(
   return friendships.find(friendship => friendship.otherUser.id === otherUserId);
 }
 
+/** Also accepts a pasted invitation that ends in a handle, and a generated display name. */
 export function normalizeHandleQuery(query: string): string {
   return query
-    .replace(/^[\s@]+/, '')
+    .replace(/^(.*\s)?@+/s, '')
     .trim()
+    .replace(/\s+/g, '_')
     .toLowerCase();
 }

@@ -25,6 +25,8 @@ test('friends are sorted by name, whatever the case and accents', () => {
 test.each([
   [' @Nora_Lind ', 'nora_lind'],
   ['@', ''],
+  ['Add me on Pinfolio. My handle is @nora', 'nora'],
+  ['Curious Otter', 'curious_otter'],
 ])('the handle query %p normalizes to %p', (query, expectedHandle) => {
   expect(normalizeHandleQuery(query)).toBe(expectedHandle);
 });

@@ -38,7 +38,7 @@ describe('an own change that has not synced', () => {
     services.api.setResponse(route, buildTagPage([...services.api.tags.values()]));
     services.api.holdRequests('DELETE /tags/:id');
     await requestResults();
-    await pressControl('Bench');
+    await pressControl(/Bench, pin/);
     await pressControl('More options');
 
     await pressControl('Delete', 'menuitem');

@@ -1,6 +1,6 @@
 import { CircleIconButton } from '../../../components/common/CircleIconButton';
-import { useTheme } from '../../../styles/ThemeProvider';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { useTheme } from '../../../styles/ThemeProvider';
 
 interface CreateTagButtonProps {
   onPress: () => void;

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback } from 'react';
 import { FlatList, type RefreshControlProps, StyleSheet } from 'react-native';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { ListCard } from '../../../components/lists/ListCard';
-import { TagResult } from '../../../components/tags/TagResult';
+import { TagListItem } from '../../../components/tags/TagListItem';
 import type { DisplayList } from '../../../domain/list';
 import type { DisplayTagSummary } from '../../../domain/tag';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -64,7 +64,7 @@ export function ContentList({
       onEndReached={onTagsEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      renderItem={({ item }) => <TagResult onPress={openTag} tag={item} />}
+      renderItem={({ item }) => <TagListItem onPress={openTag} tag={item} />}
     />
   );
 }
