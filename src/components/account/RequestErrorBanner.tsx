@@ -1,5 +1,5 @@
 import type { ApiError } from '../../api/apiErrors';
-import { OFFLINE_MESSAGE } from '../../api/failureMessages';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { StatusBanner } from '../common/StatusBanner';
 
 const TEXT_BY_CODE: Record<string, { title: string; message?: string }> = {
@@ -25,14 +25,7 @@ export function RequestErrorBanner({
   }
   const knownText = TEXT_BY_CODE[error.code ?? ''];
   if (!knownText && error.kind === 'unreachable') {
-    return (
-      <StatusBanner
-        hue="neutral"
-        icon="cloud-off-outline"
-        message="Check your connection and try again."
-        title={OFFLINE_MESSAGE}
-      />
-    );
+    return <OfflineBanner message="Check your connection and try again." />;
   }
   const text = knownText ?? { title: defaultTitle, message: 'Please try again.' };
   return <StatusBanner hue="danger" icon="alert-circle" {...text} />;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OFFLINE_MESSAGE } from '../../api/failureMessages';
 import { formatQuantity } from '../../domain/formatting';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnsentRecordCount } from '../../store/queueSelectors';
 import { spacing } from '../../styles/tokens';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { OptionRow } from '../common/OptionRow';
 import { StatusBanner } from '../common/StatusBanner';
 import { TextButton } from '../common/TextButton';
@@ -24,14 +24,7 @@ export function ExportForm({ onExported }: ExportFormProps) {
 
   function renderBanner() {
     if (!isOnline) {
-      return (
-        <StatusBanner
-          hue="neutral"
-          icon="cloud-off-outline"
-          message="Reconnect to export your data."
-          title={OFFLINE_MESSAGE}
-        />
-      );
+      return <OfflineBanner message="Reconnect to export your data." />;
     }
     if (exportStatus === 'failed') {
       return <StatusBanner hue="danger" icon="alert-circle" title="Couldn't export your data" />;

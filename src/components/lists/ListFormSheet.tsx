@@ -3,53 +3,40 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import type { ListFields } from '../../domain/list';
 import { listFormSchema, type ListFormValues, MAX_LIST_NAME_LENGTH } from '../../domain/listForm';
 import { countCharacters } from '../../domain/text';
-import type { AppThunk } from '../../store/storeTypes';
 import { FormTextField } from '../common/FormTextField';
-import { ModalBottomSheet } from '../common/ModalBottomSheet';
 import { TextButton } from '../common/TextButton';
 import { VisibilityOptions } from '../common/VisibilityOptions';
-import { useListWrite } from './useListWrite';
+import { FormSheet } from '../forms/FormSheet';
 
-interface ListFormSheetProps<Result> {
-  isVisible: boolean;
+interface ListFormSheetProps {
   title: string;
   submitLabel: string;
+  /** A field follows its value here until the user edits it, so a concurrent edit is not undone. */
   values: ListFormValues;
   hasVisibilityOptions?: boolean;
-  buildWrite: (fields: ListFields) => AppThunk<Promise<Result>>;
-  onSaved?: (result: Result) => void;
+  onSubmit: (fields: ListFields) => Promise<void>;
   onClose: () => void;
 }
 
-/** The form outlives the sheet, so typed text is still there after an accidental dismissal. */
-export function ListFormSheet<Result>({
-  isVisible,
+export function ListFormSheet({
   title,
   submitLabel,
   values,
   hasVisibilityOptions = false,
-  buildWrite,
-  onSaved,
+  onSubmit,
   onClose,
-}: ListFormSheetProps<Result>) {
-  const runListWrite = useListWrite();
-  const { control, formState, handleSubmit, reset } = useForm({
+}: ListFormSheetProps) {
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(listFormSchema),
     values,
   });
   const name = useWatch({ control, name: 'name' });
   const { field: visibilityField } = useController({ control, name: 'visibility' });
-
-  const submitForm = handleSubmit(fields =>
-    runListWrite(buildWrite(fields), result => {
-      reset();
-      onClose();
-      onSaved?.(result);
-    }),
-  );
+  const submitForm = handleSubmit(onSubmit);
 
   return (
-    <ModalBottomSheet
+    <FormSheet
       footer={
         <TextButton
           isBusy={formState.isSubmitting}
@@ -57,7 +44,7 @@ export function ListFormSheet<Result>({
           onPress={() => void submitForm()}
         />
       }
-      isVisible={isVisible}
+      hasChanges={Object.keys(formState.dirtyFields).length > 0}
       onClose={onClose}
       title={title}
     >
@@ -65,10 +52,12 @@ export function ListFormSheet<Result>({
         autoFocus
         control={control}
         counter={`${countCharacters(name)} / ${MAX_LIST_NAME_LENGTH}`}
+        enterKeyHint="next"
         label="Name"
         name="name"
+        onSubmitEditing={() => setFocus('description')}
         placeholder="Weekend in Rome"
-        returnKeyType="done"
+        submitBehavior="submit"
       />
       <FormTextField
         control={control}
@@ -80,6 +69,6 @@ export function ListFormSheet<Result>({
       {hasVisibilityOptions && (
         <VisibilityOptions onSelect={visibilityField.onChange} value={visibilityField.value} />
       )}
-    </ModalBottomSheet>
+    </FormSheet>
   );
 }

@@ -10,12 +10,12 @@ import { spacing } from '../../styles/tokens';
 import { addList } from '../../sync/listWrites';
 import { FormTextField } from '../common/FormTextField';
 import { IconTile } from '../common/IconTile';
-import { ModalBottomSheet } from '../common/ModalBottomSheet';
 import { ScalePressable } from '../common/ScalePressable';
 import { TextButton } from '../common/TextButton';
 import { ThemedText } from '../common/ThemedText';
+import { FormSheet } from '../forms/FormSheet';
+import { useLocalWrite } from '../forms/useLocalWrite';
 import { ListPickerRow, PICKER_COVER_SIZE } from './ListPickerRow';
-import { useListWrite } from './useListWrite';
 
 export interface ListPickerProps {
   /** The selection when the sheet opens. */
@@ -33,7 +33,7 @@ export function ListPicker({
   onClose,
 }: ListPickerProps) {
   const lists = useAppSelector(selectOwnLists);
-  const runListWrite = useListWrite();
+  const runLocalWrite = useLocalWrite();
   const [selectedIds, setSelectedIds] = useState(initialListIds);
   const [isNameFieldOpen, setIsNameFieldOpen] = useState(lists.length === 0);
   const { control, formState, getValues, handleSubmit, reset } = useForm({
@@ -48,7 +48,7 @@ export function ListPicker({
   }
 
   function submitNewList(onCreated: (listId: string) => void) {
-    void handleSubmit(fields => runListWrite(addList(fields), onCreated))();
+    void handleSubmit(fields => runLocalWrite(addList(fields), onCreated))();
   }
 
   function createAndSelectList() {
@@ -73,11 +73,11 @@ export function ListPicker({
   }
 
   return (
-    <ModalBottomSheet
+    <FormSheet
       footer={
         <TextButton isBusy={formState.isSubmitting} label="Done" onPress={confirmSelection} />
       }
-      isVisible
+      hasChanges={formState.isDirty}
       onClose={onClose}
       title="Save to list"
     >
@@ -87,11 +87,11 @@ export function ListPicker({
             <FormTextField
               autoFocus
               control={control}
+              enterKeyHint="done"
               label="List name"
               name="name"
               onSubmitEditing={createAndSelectList}
               placeholder="Weekend in Rome"
-              returnKeyType="done"
               trailing={
                 <TextButton
                   isCompact
@@ -126,7 +126,7 @@ export function ListPicker({
           />
         ))}
       </View>
-    </ModalBottomSheet>
+    </FormSheet>
   );
 }
 

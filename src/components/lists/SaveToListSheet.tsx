@@ -4,8 +4,8 @@ import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectListIdsWithTag, selectOwnLists } from '../../store/listSelectors';
 import { setListsOfTag } from '../../sync/listWrites';
 import { useToast } from '../common/ToastProvider';
-import { ListPickerSheet } from './ListPickerSheet';
-import { useListWrite } from './useListWrite';
+import { useLocalWrite } from '../forms/useLocalWrite';
+import { ListPicker } from './ListPicker';
 
 interface SaveToListSheetProps {
   tag: DisplayTagSummary;
@@ -15,20 +15,19 @@ interface SaveToListSheetProps {
 export function SaveToListSheet({ tag, onClose }: SaveToListSheetProps) {
   const store = useAppStore();
   const showToast = useToast();
-  const runListWrite = useListWrite();
+  const runLocalWrite = useLocalWrite();
   const savedListIds = useAppSelector(state => selectListIdsWithTag(state, tag.id));
 
   function saveToLists(listIds: string[]) {
     // The store is read here because `listIds` can hold a list that is newer than this render.
     const message = describeSaveChange(selectOwnLists(store.getState()), savedListIds, listIds);
     if (message !== null) {
-      void runListWrite(setListsOfTag(tag, listIds), () => showToast(message));
+      void runLocalWrite(setListsOfTag(tag, listIds), () => showToast(message));
     }
   }
 
   return (
-    <ListPickerSheet
-      isVisible
+    <ListPicker
       onClose={onClose}
       onConfirm={saveToLists}
       selectedListIds={savedListIds}

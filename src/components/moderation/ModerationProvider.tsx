@@ -1,9 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import { useSessionState } from '../../hooks/useSessionState';
-import { ModalBottomSheet } from '../common/ModalBottomSheet';
 import { BlockDialog } from './BlockDialog';
 import { type Moderation, ModerationContext, type ModerationTarget } from './ModerationContext';
-import { ReportForm } from './ReportForm';
+import { ReportSheet } from './ReportSheet';
 import { useOnlineGuard } from './useOnlineGuard';
 
 interface ModerationPrompt {
@@ -43,11 +42,7 @@ export function ModerationProvider({ children }: ModerationProviderProps) {
   return (
     <ModerationContext value={moderation}>
       {children}
-      {prompt?.action === 'report' && (
-        <ModalBottomSheet isVisible onClose={closePrompt} title="Why are you reporting this?">
-          <ReportForm onSent={closePrompt} target={prompt.target} />
-        </ModalBottomSheet>
-      )}
+      {prompt?.action === 'report' && <ReportSheet onClose={closePrompt} target={prompt.target} />}
       {prompt?.action === 'block' && (
         <BlockDialog
           onBlocked={prompt.target.onBlocked}

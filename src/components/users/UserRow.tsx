@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   // The controls wrap to a line of their own when they would leave less than flexBasis.
   identity: {
     alignItems: 'center',
-    flexBasis: 150,
+    flexBasis: 168,
     flexDirection: 'row',
     flexGrow: 1,
     gap: spacing.space12,

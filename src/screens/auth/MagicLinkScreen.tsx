@@ -11,9 +11,9 @@ import { SignInProgress } from './components/SignInProgress';
 import { useMagicLinkNavigation } from './hooks/useMagicLinkNavigation';
 import { useMagicLinkVerification } from './hooks/useMagicLinkVerification';
 
-export function MagicLinkScreen({
-  route,
-}: StaticScreenProps<ReactNavigation.RootParamList['MagicLink']>) {
+type MagicLinkScreenProps = StaticScreenProps<ReactNavigation.RootParamList['MagicLink']>;
+
+export function MagicLinkScreen({ route }: MagicLinkScreenProps) {
   const showToast = useToast();
   const { session, error, verifyLink } = useMagicLinkVerification(route.params.token);
   const { linkRequest, closeLinkScreens } = useMagicLinkNavigation();

@@ -14,9 +14,9 @@ import { useServices } from '../../services/ServicesContext';
 
 const RESEND_DELAY_MS = 30_000;
 
-export function MagicLinkSentScreen({
-  route,
-}: StaticScreenProps<ReactNavigation.RootParamList['MagicLinkSent']>) {
+type MagicLinkSentScreenProps = StaticScreenProps<ReactNavigation.RootParamList['MagicLinkSent']>;
+
+export function MagicLinkSentScreen({ route }: MagicLinkSentScreenProps) {
   const { apiClient: client } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();

@@ -5,8 +5,8 @@ import { normalizeHandleQuery } from '../../domain/friendships';
 import { FriendshipSections } from './components/FriendshipSections';
 import { UserSearchResults } from './components/UserSearchResults';
 
-// Longer than any handle, so that a pasted handle with an "@" and spaces is not cut.
-const MAX_QUERY_LENGTH = 40;
+// The server's limit. It also fits the whole text that "Share your handle" sends.
+const MAX_QUERY_LENGTH = 100;
 
 export function FriendsScreen() {
   const [query, setQuery] = useState('');

@@ -1,17 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { CircleIconButton } from '../../components/common/CircleIconButton';
+import { useLocalWrite } from '../../components/forms/useLocalWrite';
 import { ScreenScaffold } from '../../components/layout/ScreenScaffold';
 import { SyncStatusBanner } from '../../components/layout/SyncStatusBanner';
 import { ListFormSheet } from '../../components/lists/ListFormSheet';
+import type { ListFields } from '../../domain/list';
 import { NEW_LIST_VALUES } from '../../domain/listForm';
 import { addList } from '../../sync/listWrites';
 import { ListGrid } from './components/ListGrid';
 
 export function ListsScreen() {
   const navigation = useNavigation();
+  const runLocalWrite = useLocalWrite();
   const [isFormVisible, setIsFormVisible] = useState(false);
   const openForm = () => setIsFormVisible(true);
+  const closeForm = () => setIsFormVisible(false);
+
+  function createList(fields: ListFields) {
+    return runLocalWrite(addList(fields), listId => {
+      closeForm();
+      navigation.navigate('ListDetail', { listId });
+    });
+  }
 
   return (
     <ScreenScaffold
@@ -23,16 +34,16 @@ export function ListsScreen() {
       variant="tab"
     >
       <ListGrid onCreatePress={openForm} />
-      <ListFormSheet
-        buildWrite={addList}
-        hasVisibilityOptions
-        isVisible={isFormVisible}
-        onClose={() => setIsFormVisible(false)}
-        onSaved={listId => navigation.navigate('ListDetail', { listId })}
-        submitLabel="Create list"
-        title="New list"
-        values={NEW_LIST_VALUES}
-      />
+      {isFormVisible && (
+        <ListFormSheet
+          hasVisibilityOptions
+          onClose={closeForm}
+          onSubmit={createList}
+          submitLabel="Create list"
+          title="New list"
+          values={NEW_LIST_VALUES}
+        />
+      )}
     </ScreenScaffold>
   );
 }

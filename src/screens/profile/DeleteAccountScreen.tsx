@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { OFFLINE_MESSAGE } from '../../api/failureMessages';
 import { deleteCurrentUser } from '../../api/generated';
 import { FormActions } from '../../components/account/FormActions';
 import { RequestErrorBanner } from '../../components/account/RequestErrorBanner';
 import { Icon } from '../../components/common/Icon';
 import { LabeledTextField } from '../../components/common/LabeledTextField';
-import { StatusBanner } from '../../components/common/StatusBanner';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { TextButton } from '../../components/common/TextButton';
 import { useToast } from '../../components/common/ToastProvider';
 import { ExportSheet } from '../../components/export/ExportSheet';
@@ -73,12 +72,7 @@ export function DeleteAccountScreen() {
         {isOnline ? (
           <RequestErrorBanner defaultTitle="Couldn't delete your account" error={error} />
         ) : (
-          <StatusBanner
-            hue="neutral"
-            icon="cloud-off-outline"
-            message="Reconnect to delete your account."
-            title={OFFLINE_MESSAGE}
-          />
+          <OfflineBanner message="Reconnect to delete your account." />
         )}
         <TextButton
           isBusy={isPending}

@@ -4,11 +4,11 @@ import { RequestErrorBanner } from '../../components/account/RequestErrorBanner'
 import { FormTextField } from '../../components/common/FormTextField';
 import { TextButton } from '../../components/common/TextButton';
 import { useToast } from '../../components/common/ToastProvider';
+import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { ScreenScaffold } from '../../components/layout/ScreenScaffold';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentUser } from '../../store/profileSelectors';
 import { AvatarEditor } from './components/AvatarEditor';
-import { DiscardChangesDialog } from './components/DiscardChangesDialog';
 import { useProfileForm } from './hooks/useProfileForm';
 
 export function EditProfileScreen() {
@@ -20,7 +20,7 @@ export function EditProfileScreen() {
     handle: user?.handle ?? '',
   });
 
-  // In an effect, because DiscardChangesDialog must first render with `hasChanges` false.
+  // In an effect, because UnsavedChangesGuard must first render with `hasChanges` false.
   useEffect(() => {
     if (isSaved) {
       showToast('Profile saved');
@@ -63,7 +63,7 @@ export function EditProfileScreen() {
         onSubmitEditing={() => void saveProfile()}
         readOnly={isPending}
       />
-      <DiscardChangesDialog hasChanges={form.formState.isDirty && !isSaved} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
     </ScreenScaffold>
   );
 }

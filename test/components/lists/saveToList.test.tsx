@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { TagList } from '../../../src/api/generated';
 import { createFakeServices } from '../../fakes/createFakeServices';
+import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
-import { flushPromises, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { returnToForeground } from '../../support/returnToForeground';
 
 async function openSheet(lists: Partial<TagList>[], { isSaved = false } = {}) {
   const services = createFakeServices();
@@ -21,17 +23,15 @@ test('"Done" saves the tag to the checked list only', async () => {
   await pressControl('Rome', 'checkbox');
 
   await pressControl('Done');
-  await flushPromises();
 
   expect([...services.api.lists.values()].map(list => list.tagIds)).toEqual([[], [tag.id]]);
 });
 
 test('"Done" creates the list whose name is typed', async () => {
   const { services, tag } = await openSheet([]);
-  fireEvent.changeText(screen.getByLabelText('List name'), 'Rome');
+  fillField('List name', 'Rome');
 
   await pressControl('Done');
-  await flushPromises();
 
   expect([...services.api.lists.values()]).toMatchObject([
     { name: 'Rome', visibility: 'private', tagIds: [tag.id] },
@@ -41,11 +41,20 @@ test('"Done" creates the list whose name is typed', async () => {
 test('"Create" adds a checked row', async () => {
   await openSheet([{ name: 'Porto' }]);
   await pressControl('New list');
-  fireEvent.changeText(screen.getByLabelText('List name'), 'Rome');
+  fillField('List name', 'Rome');
 
   await pressControl('Create');
 
   expect(await screen.findByRole('checkbox', { name: 'Rome' })).toBeChecked();
+});
+
+test('dismissing the sheet with a typed name asks first', async () => {
+  await openSheet([]);
+  fillField('List name', 'Rome');
+
+  await pressControl('Dismiss');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
 test('a full list cannot be checked', async () => {
@@ -74,13 +83,12 @@ test.each([
   expect(screen.queryAllByText(/^Only people who can see this tag/)).toHaveLength(expectedCount);
 });
 
-test('the sheet closes when the session expires', async () => {
-  const { services } = await openSheet([{ name: 'Rome' }]);
+test('a sheet with a typed name closes when the session expires', async () => {
+  const { services } = await openSheet([]);
+  fillField('List name', 'Rome');
   services.api.revokeSessions();
 
-  act(() => services.appLifecycle.setInForeground(false));
-  act(() => services.appLifecycle.setInForeground(true));
-  await flushPromises();
+  await returnToForeground(services);
 
-  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/createFakeServices';
+import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
 
@@ -17,7 +18,7 @@ async function openTagMenu() {
 async function fillReport() {
   await pressControl('Report tag', 'menuitem');
   await pressControl('Wrong or private location', 'radio');
-  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'This is my home');
+  fillField('Note (optional)', 'This is my home');
 }
 
 test('a report holds the target, the reason and the note', async () => {
@@ -51,6 +52,15 @@ test('a failed report keeps its note', async () => {
   expect(screen.getByDisplayValue('This is my home')).toBeOnTheScreen();
 });
 
+test('dismissing a report with a note asks first', async () => {
+  await openTagMenu();
+  await fillReport();
+
+  await pressControl('Dismiss');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test("a confirmed block names the tag's owner", async () => {
   const { services, tag } = await openTagMenu();
   await pressControl('Block @tom', 'menuitem');
@@ -72,5 +82,5 @@ test.each([
   await pressControl(itemLabel, 'menuitem');
 
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: submitLabel })).toBeNull();
+  expect(screen.queryByRole('button', { name: submitLabel })).not.toBeOnTheScreen();
 });

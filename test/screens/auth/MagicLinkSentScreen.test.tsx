@@ -3,8 +3,6 @@ import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
 
-jest.useFakeTimers();
-
 async function requestLink() {
   const app = await renderApp({ isSignedIn: false });
   fillField('E-mail', ' ana@example.com ');

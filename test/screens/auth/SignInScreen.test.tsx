@@ -4,7 +4,7 @@ import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
 import { flushPromises, renderApp } from '../../support/renderApp';
 
-async function renderFilledForm(password = FAKE_PASSWORD) {
+async function openFilledForm(password = FAKE_PASSWORD) {
   const app = await renderApp({ isSignedIn: false });
   fillField('E-mail', app.user.email);
   fillField('Password', password);
@@ -12,7 +12,7 @@ async function renderFilledForm(password = FAKE_PASSWORD) {
 }
 
 test('signing in opens Map', async () => {
-  await renderFilledForm();
+  await openFilledForm();
 
   await pressControl('Sign in');
 
@@ -20,7 +20,7 @@ test('signing in opens Map', async () => {
 });
 
 test('the return key of the password field signs in', async () => {
-  const { services } = await renderFilledForm();
+  const { services } = await openFilledForm();
 
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
   await flushPromises();
@@ -29,7 +29,7 @@ test('the return key of the password field signs in', async () => {
 });
 
 test('a wrong password shows an error and keeps the fields', async () => {
-  const { user } = await renderFilledForm('another-password');
+  const { user } = await openFilledForm('another-password');
 
   await pressControl('Sign in');
 
@@ -41,7 +41,7 @@ test('a wrong password shows an error and keeps the fields', async () => {
 test.each(['Sign in', 'E-mail me a magic link', 'Forgot password?'])(
   '"%s" requires a valid address',
   async buttonName => {
-    const { services } = await renderFilledForm();
+    const { services } = await openFilledForm();
     fillField('E-mail', 'alex@example');
 
     await pressControl(buttonName);
@@ -52,7 +52,7 @@ test.each(['Sign in', 'E-mail me a magic link', 'Forgot password?'])(
 );
 
 test('the fields are locked while the request is pending', async () => {
-  const { services } = await renderFilledForm();
+  const { services } = await openFilledForm();
   services.api.holdRequests('POST /auth/login');
 
   await pressControl('Sign in');
@@ -62,7 +62,7 @@ test('the fields are locked while the request is pending', async () => {
 });
 
 test('an unreachable server is reported as offline', async () => {
-  const { services } = await renderFilledForm();
+  const { services } = await openFilledForm();
   services.api.isReachable = false;
 
   await pressControl('Sign in');
@@ -71,7 +71,7 @@ test('an unreachable server is reported as offline', async () => {
 });
 
 test('a throttled attempt says to wait', async () => {
-  const { services } = await renderFilledForm();
+  const { services } = await openFilledForm();
   services.api.setError('POST /auth/login', { status: 429, code: 'throttled' });
 
   await pressControl('Sign in');
@@ -80,7 +80,7 @@ test('a throttled attempt says to wait', async () => {
 });
 
 test('a mail that the server could not send is reported', async () => {
-  const { services } = await renderFilledForm();
+  const { services } = await openFilledForm();
   services.api.setError('POST /auth/magic', { status: 503, code: 'mail_not_sent' });
 
   await pressControl('E-mail me a magic link');
@@ -89,7 +89,7 @@ test('a mail that the server could not send is reported', async () => {
 });
 
 test('"Forgot password?" requests a reset link without a password', async () => {
-  const { services, user } = await renderFilledForm('');
+  const { services, user } = await openFilledForm('');
 
   await pressControl('Forgot password?');
 
@@ -98,7 +98,7 @@ test('"Forgot password?" requests a reset link without a password', async () => 
 });
 
 test('the eye button reveals the password', async () => {
-  await renderFilledForm();
+  await openFilledForm();
 
   await pressControl('Show password');
 

@@ -4,7 +4,7 @@ import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
 
-async function renderFilledForm(password = FAKE_PASSWORD) {
+async function openFilledForm(password = FAKE_PASSWORD) {
   const app = await renderApp({ isSignedIn: false });
   fillField('E-mail', 'ana@example.com');
   await pressControl('Create an account');
@@ -13,13 +13,13 @@ async function renderFilledForm(password = FAKE_PASSWORD) {
 }
 
 test('the address typed on Sign-in carries over', async () => {
-  await renderFilledForm();
+  await openFilledForm();
 
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ana@example.com');
 });
 
 test('signing up opens Map', async () => {
-  await renderFilledForm();
+  await openFilledForm();
 
   await pressControl('Create account');
 
@@ -27,7 +27,7 @@ test('signing up opens Map', async () => {
 });
 
 test('a short password is refused without a request', async () => {
-  const { services } = await renderFilledForm('short');
+  const { services } = await openFilledForm('short');
 
   await pressControl('Create account');
 
@@ -40,7 +40,7 @@ test.each([
   ['email', 'invalid', 'Enter a valid e-mail address'],
   ['password', 'password_too_common', 'That password is too easy to guess'],
 ])('the %s error %s is shown as "%s"', async (fieldName, code, expectedMessage) => {
-  const { services } = await renderFilledForm();
+  const { services } = await openFilledForm();
   const fieldErrors = { [fieldName]: [{ code, message: '' }] };
   services.api.setError('POST /auth/signup', { status: 400, fieldErrors });
 

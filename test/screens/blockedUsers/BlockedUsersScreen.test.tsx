@@ -36,5 +36,5 @@ test('a failed unblock restores the row', async () => {
   await pressControl('Unblock, Nora');
 
   expect(await screen.findByText("Couldn't unblock @nora")).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Unblock, Nora' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Unblock, Nora' })).toBeOnTheScreen();
 });

@@ -1,19 +1,26 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildFriendship } from '../../factories/friendships';
 import { buildUserSummary } from '../../factories/users';
+import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
 import { openFriends } from './openFriends';
 
 const nora = buildUserSummary({ handle: 'nora', displayName: 'Nora' });
 
 function searchHandle(query: string) {
-  fireEvent.changeText(screen.getByLabelText('Search by handle'), query);
+  fillField('Search by handle', query);
 }
 
 test('an account without friends shows the prompt', async () => {
   await openFriends();
 
   expect(await screen.findByText('No friends yet — search by handle.')).toBeOnTheScreen();
+});
+
+test('an account without friends is told its display name', async () => {
+  await openFriends();
+
+  expect(await screen.findByText('People will see you as “Alex Rivera”.')).toBeOnTheScreen();
 });
 
 test('the tab badge counts only incoming requests', async () => {
@@ -40,7 +47,7 @@ test('an accepted request moves to the friends before the server answers', async
 
   await pressControl('Accept, Nora');
 
-  expect(screen.getByRole('heading', { name: 'Your friends 1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Your friends 1' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -7,15 +7,8 @@ import { renderApp } from '../../support/renderApp';
 
 const POLLING_TIMEOUT_MS = 5000;
 
-jest.useFakeTimers();
-
-async function openImportScreen() {
-  await pressControl('Profile', 'tab');
-  await pressControl('Import places');
-}
-
 /** The fake API responds with the current values of `storedImport`, so a test can change them. */
-async function renderImportScreen(storedImport = buildImport()) {
+async function openImport(storedImport = buildImport()) {
   const services = createFakeServices();
   services.api.setResponse('POST /imports', () => ({ ...storedImport }));
   services.api.setResponse('GET /imports/:id', () => ({ ...storedImport }));
@@ -28,7 +21,8 @@ async function renderImportScreen(storedImport = buildImport()) {
     return { ...storedImport };
   });
   const app = await renderApp({ services });
-  await openImportScreen();
+  await pressControl('Profile', 'tab');
+  await pressControl('Import places');
   return app;
 }
 
@@ -39,7 +33,7 @@ function completeImport(storedImport: ImportDetail) {
 
 describe('choosing a file', () => {
   test('cancelling the picker uploads nothing', async () => {
-    const { services } = await renderImportScreen();
+    const { services } = await openImport();
     services.documentPicker.document = null;
 
     await pressControl('Choose file');
@@ -48,7 +42,7 @@ describe('choosing a file', () => {
   });
 
   test('a file over 50 MB is refused without an upload', async () => {
-    const { services } = await renderImportScreen();
+    const { services } = await openImport();
     Object.assign(services.documentPicker.document ?? {}, { sizeInBytes: 51 * 1024 * 1024 });
 
     await pressControl('Choose file');
@@ -58,7 +52,7 @@ describe('choosing a file', () => {
   });
 
   test('an unreadable file shows the cause', async () => {
-    const { services } = await renderImportScreen();
+    const { services } = await openImport();
     services.api.setError('POST /imports', { status: 400, code: 'missing_columns' });
 
     await pressControl('Choose file');
@@ -69,7 +63,7 @@ describe('choosing a file', () => {
   });
 
   test('a file cannot be chosen offline', async () => {
-    const { services } = await renderImportScreen();
+    const { services } = await openImport();
 
     await act(async () => services.connectivity.setOnline(false));
 
@@ -80,7 +74,7 @@ describe('choosing a file', () => {
 
 describe('the preview', () => {
   test('names each duplicate', async () => {
-    await renderImportScreen(buildImport({ notices: [{ code: 'duplicate', subject: 'Duomo' }] }));
+    await openImport(buildImport({ notices: [{ code: 'duplicate', subject: 'Duomo' }] }));
     await pressControl('Choose file');
 
     await pressControl('1 duplicate will be skipped');
@@ -89,7 +83,7 @@ describe('the preview', () => {
   });
 
   test('imports as Private by default', async () => {
-    const { services } = await renderImportScreen();
+    const { services } = await openImport();
     await pressControl('Choose file');
 
     await pressControl('Import 39 places');
@@ -99,7 +93,7 @@ describe('the preview', () => {
   });
 
   test('imports with the chosen visibility', async () => {
-    const { services } = await renderImportScreen();
+    const { services } = await openImport();
     await pressControl('Choose file');
     await pressControl('Visibility, Private');
     await pressControl('Friends', 'radio');
@@ -111,7 +105,7 @@ describe('the preview', () => {
   });
 
   test('stays open when the confirmation fails', async () => {
-    const { services } = await renderImportScreen();
+    const { services } = await openImport();
     services.api.setError('POST /imports/:id/confirm', { status: 500 });
     await pressControl('Choose file');
 
@@ -122,7 +116,7 @@ describe('the preview', () => {
   });
 
   test('offers another file when it has no places', async () => {
-    await renderImportScreen(buildImport({ placeCount: 0, newCount: 0, listCount: 0 }));
+    await openImport(buildImport({ placeCount: 0, newCount: 0, listCount: 0 }));
 
     await pressControl('Choose file');
 
@@ -133,9 +127,7 @@ describe('the preview', () => {
 
 describe('a confirmed import', () => {
   test('shows its progress when the user returns to it', async () => {
-    await renderImportScreen(
-      buildImport({ status: 'running', newCount: 2000, importedCount: 500 }),
-    );
+    await openImport(buildImport({ status: 'running', newCount: 2000, importedCount: 500 }));
 
     await pressControl('places.csv, Importing…');
 
@@ -146,7 +138,7 @@ describe('a confirmed import', () => {
 
   test('shows its result when it completes', async () => {
     const storedImport = buildImport({ status: 'running' });
-    await renderImportScreen(storedImport);
+    await openImport(storedImport);
     await pressControl('places.csv, Importing…');
 
     completeImport(storedImport);
@@ -157,7 +149,7 @@ describe('a confirmed import', () => {
   });
 
   test('resumes after a failure', async () => {
-    await renderImportScreen(buildImport({ status: 'failed' }));
+    await openImport(buildImport({ status: 'failed' }));
     await pressControl("places.csv, Didn't finish");
 
     await pressControl('Try again');
@@ -170,9 +162,7 @@ describe('a place that needs a location', () => {
   const place = buildUnlocatedPlace({ labels: ['brunch'], rating: 4 });
 
   async function openPlaceInEditor() {
-    const app = await renderImportScreen(
-      buildImport({ status: 'completed', unlocatedPlaces: [place] }),
-    );
+    const app = await openImport(buildImport({ status: 'completed', unlocatedPlaces: [place] }));
     await pressControl('places.csv, 1 place needs a location');
     await pressControl('Café Uno, Try the bun');
     return app;

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
 import { listRowLabels, openOwnList } from './openOwnList';
 
@@ -23,14 +24,36 @@ test('a place that is in the list is not offered', async () => {
   expect(screen.getByText('No places to add')).toBeOnTheScreen();
 });
 
+test('a place that is tagged from the empty picker joins the list', async () => {
+  await openOwnList();
+  await pressControl('Add places');
+  await pressControl('Tag a place');
+  fillField('Title', 'Aventine');
+  await pressControl('Use my location');
+
+  await pressControl('Save');
+
+  expect(listRowLabels()).toEqual(['1. Aventine']);
+});
+
+test('closing the picker with a selection asks first', async () => {
+  await openOwnList({ unlistedTags });
+  await pressControl('Add places');
+  await pressControl('Aventine', 'checkbox');
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('a search hides a selected place without deselecting it', async () => {
   await openOwnList({ unlistedTags });
   await pressControl('Add places');
   await pressControl('Aventine', 'checkbox');
 
-  fireEvent.changeText(screen.getByLabelText('Search your places'), 'borg');
+  fillField('Search your places', 'borg');
 
-  expect(screen.queryByRole('checkbox', { name: 'Aventine' })).toBeNull();
+  expect(screen.queryByRole('checkbox', { name: 'Aventine' })).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add 1 place' })).toBeEnabled();
 });
 

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
 import { flushPromises } from '../../support/renderApp';
+import { returnToForeground } from '../../support/returnToForeground';
 import { listRowLabels, openOwnList } from './openOwnList';
 
 const ownTags = [{ title: 'Aventine' }, { title: 'Borghese' }, { title: 'Colosseum' }];
@@ -58,7 +60,7 @@ test('the menu of the first row has no "Move up"', async () => {
   await userEvent.longPress(screen.getByRole('button', { name: '1. Aventine' }));
 
   expect(screen.getByRole('menuitem', { name: 'Move down' })).toBeOnTheScreen();
-  expect(screen.queryByRole('menuitem', { name: 'Move up' })).toBeNull();
+  expect(screen.queryByRole('menuitem', { name: 'Move up' })).not.toBeOnTheScreen();
 });
 
 test('a list of 500 places mounts only its first rows', async () => {
@@ -72,7 +74,7 @@ test('a rename made offline shows at once', async () => {
   const { services } = await openOwnList();
   act(() => services.connectivity.setOnline(false));
   await pressControl('Rename');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Roma');
+  fillField('Name', 'Roma');
 
   await pressControl('Save');
 
@@ -82,12 +84,33 @@ test('a rename made offline shows at once', async () => {
 test('the rename form reopens with the saved name', async () => {
   await openOwnList();
   await pressControl('Rename');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Roma');
+  fillField('Name', 'Roma');
   await pressControl('Save');
 
   await pressControl('Rename');
 
   expect(screen.getByDisplayValue('Roma')).toBeOnTheScreen();
+});
+
+test('a rename keeps the description that another device wrote meanwhile', async () => {
+  const { services, user, listId } = await openOwnList();
+  await pressControl('Rename');
+  fillField('Name', 'Roma');
+  services.api.addList(user, { id: listId, name: 'Rome', description: 'Three days' });
+  await returnToForeground(services);
+
+  await pressControl('Save');
+
+  expect(services.api.lists.get(listId)).toMatchObject({ name: 'Roma', description: 'Three days' });
+});
+
+test('an open list that another device deletes becomes unavailable', async () => {
+  const { services, listId } = await openOwnList();
+  services.api.deleteList(listId);
+
+  await returnToForeground(services);
+
+  expect(await screen.findByText("This list isn't available")).toBeOnTheScreen();
 });
 
 test('a confirmed deletion returns to Lists without the list', async () => {

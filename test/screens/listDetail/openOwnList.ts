@@ -35,7 +35,7 @@ export async function openOwnList({
   await renderApp({ services, user });
   await pressControl('Lists', 'tab');
   await pressControl('Rome');
-  return { services, listId };
+  return { services, user, listId };
 }
 
 export function listRowLabels() {

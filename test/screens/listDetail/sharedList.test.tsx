@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
+import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../fakes/createFakeServices';
 import { pressControl } from '../../support/pressControl';
-import { flushPromises, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { returnToForeground } from '../../support/returnToForeground';
 import { listRowLabels } from './openOwnList';
 
 async function openSharedList(services = createFakeServices()) {
@@ -16,17 +17,13 @@ async function openSharedList(services = createFakeServices()) {
   return renderApp({ services });
 }
 
-async function returnToForeground({ appLifecycle }: FakeServices) {
-  act(() => appLifecycle.setInForeground(false));
-  act(() => appLifecycle.setInForeground(true));
-  await flushPromises();
-}
-
 test("a viewer gets the owner's row instead of the editing controls", async () => {
   await openSharedList();
 
   expect(await screen.findByRole('button', { name: 'Tom Becker, @tom' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^(Rename|Delete|Add places|Reorder)/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^(Rename|Delete|Add places|Reorder)/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('an opened list is readable after a restart without the server', async () => {

@@ -1,13 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createFakeServices } from '../../fakes/createFakeServices';
+import { fillField } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
-import { flushPromises, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 async function typeNewListName(name: string) {
   await pressControl('Lists', 'tab');
   await pressControl('New list');
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  fillField('Name', name);
 }
 
 async function openListsWithSharedList() {
@@ -26,7 +27,6 @@ test('a new list is sent with the chosen visibility', async () => {
   await pressControl('Friends', 'radio');
 
   await pressControl('Create list');
-  await flushPromises();
 
   expect([...services.api.lists.values()]).toMatchObject([{ name: 'Rome', visibility: 'friends' }]);
 });
@@ -62,14 +62,44 @@ test('a failed write keeps the typed name', async () => {
   expect(screen.getByDisplayValue('Rome')).toBeOnTheScreen();
 });
 
-test('a dismissed form keeps the typed name', async () => {
+test('an unchanged form closes without a confirmation', async () => {
   await renderApp();
-  await typeNewListName('Rome');
+  await typeNewListName('');
 
   await pressControl('Dismiss');
-  await pressControl('New list');
 
-  expect(screen.getByDisplayValue('Rome')).toBeOnTheScreen();
+  expect(screen.getByText('No lists yet')).toBeOnTheScreen();
+});
+
+test('"Keep editing" keeps the typed name', async () => {
+  await renderApp();
+  await typeNewListName('Rome');
+  await pressControl('Dismiss');
+
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rome');
+});
+
+test('"Discard" closes the form', async () => {
+  await renderApp();
+  await typeNewListName('Rome');
+  await pressControl('Dismiss');
+
+  await pressControl('Discard');
+
+  expect(screen.getByText('No lists yet')).toBeOnTheScreen();
+});
+
+test('sharing a list before its first sync explains the wait', async () => {
+  const { services } = await renderApp();
+  act(() => services.connectivity.setOnline(false));
+  await typeNewListName('Rome');
+  await pressControl('Create list');
+
+  await pressControl('Share');
+
+  expect(screen.getByText('You can share this list once it has synced')).toBeOnTheScreen();
 });
 
 test("a friend's list names its owner", async () => {

@@ -2,26 +2,27 @@ import { act, screen } from '@testing-library/react-native';
 import { fillField, renderProfile } from '../../support/accountActions';
 import { pressControl } from '../../support/pressControl';
 
-async function renderDeleteAccount(confirmationText = 'DELETE') {
+async function openDeleteAccount(confirmationText = 'DELETE') {
   const app = await renderProfile();
   await pressControl('Delete account');
   fillField('Type DELETE to confirm', confirmationText);
   return app;
 }
 
-test.each([
-  ['', true],
-  ['DELET', true],
-  ['DELETE', false],
-  ['Delete ', false],
-])('with the confirmation "%s", the button is disabled: %s', async (confirmationText, disabled) => {
-  await renderDeleteAccount(confirmationText);
+test.each(['', 'DELET'])('the confirmation "%s" leaves the button disabled', async text => {
+  await openDeleteAccount(text);
 
-  expect(screen.getByRole('button', { name: 'Delete account', disabled })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
+
+test.each(['DELETE', 'Delete '])('the confirmation "%s" enables the button', async text => {
+  await openDeleteAccount(text);
+
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeEnabled();
 });
 
 test('the button is disabled offline', async () => {
-  const { services } = await renderDeleteAccount();
+  const { services } = await openDeleteAccount();
 
   act(() => services.connectivity.setOnline(false));
 
@@ -29,7 +30,7 @@ test('the button is disabled offline', async () => {
 });
 
 test('a deletion ends on Sign-in with a confirmation', async () => {
-  await renderDeleteAccount();
+  await openDeleteAccount();
 
   await pressControl('Delete account');
 
@@ -38,7 +39,7 @@ test('a deletion ends on Sign-in with a confirmation', async () => {
 });
 
 test("a deletion erases the user's data from the device", async () => {
-  const { services, user } = await renderDeleteAccount();
+  const { services, user } = await openDeleteAccount();
 
   await pressControl('Delete account');
 
@@ -46,7 +47,7 @@ test("a deletion erases the user's data from the device", async () => {
 });
 
 test('a failed deletion is reported and keeps the session', async () => {
-  const { services } = await renderDeleteAccount();
+  const { services } = await openDeleteAccount();
   services.api.setError('DELETE /me', { status: 500 });
 
   await pressControl('Delete account');

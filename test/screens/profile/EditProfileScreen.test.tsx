@@ -5,7 +5,7 @@ import { pressControl } from '../../support/pressControl';
 
 const AVATAR_URL = '/users/1/avatar/2';
 
-async function renderEditProfile(userOverrides = {}) {
+async function openEditProfile(userOverrides = {}) {
   const services = createFakeServices();
   const app = await renderProfile({ services, user: services.api.addUser(userOverrides) });
   await pressControl('Edit profile');
@@ -18,7 +18,7 @@ async function choosePhotoAction(name: string) {
 }
 
 test('Profile shows the saved name and handle', async () => {
-  await renderEditProfile();
+  await openEditProfile();
   fillField('Display name', 'Ana Bell');
   fillField('Handle', 'Ana_Bell');
 
@@ -29,7 +29,7 @@ test('Profile shows the saved name and handle', async () => {
 });
 
 test('a taken handle is an inline error', async () => {
-  const { services } = await renderEditProfile();
+  const { services } = await openEditProfile();
   const fieldErrors = { handle: [{ code: 'handle_taken', message: '' }] };
   services.api.setError('PATCH /me', { status: 400, fieldErrors });
   fillField('Handle', 'giulia');
@@ -40,7 +40,7 @@ test('a taken handle is an inline error', async () => {
 });
 
 test('a failed save is reported and keeps the text', async () => {
-  const { services } = await renderEditProfile();
+  const { services } = await openEditProfile();
   services.api.setError('PATCH /me', { status: 500 });
   fillField('Display name', 'Ana Bell');
 
@@ -51,7 +51,7 @@ test('a failed save is reported and keeps the text', async () => {
 });
 
 test('changes are discarded only after a confirmation', async () => {
-  const { user } = await renderEditProfile();
+  const { user } = await openEditProfile();
   fillField('Display name', 'Ana Bell');
 
   await pressControl('Back');
@@ -61,7 +61,7 @@ test('changes are discarded only after a confirmation', async () => {
 });
 
 test('a picked photo becomes the avatar', async () => {
-  const { services, user } = await renderEditProfile();
+  const { services, user } = await openEditProfile();
   services.api.setResponse('PUT /me/avatar', { ...user, avatarUrl: AVATAR_URL });
 
   await choosePhotoAction('Choose from library');
@@ -70,7 +70,7 @@ test('a picked photo becomes the avatar', async () => {
 });
 
 test('cancelling the picker uploads nothing', async () => {
-  const { services } = await renderEditProfile();
+  const { services } = await openEditProfile();
   services.photoPicker.photos = [];
 
   await choosePhotoAction('Choose from library');
@@ -79,7 +79,7 @@ test('cancelling the picker uploads nothing', async () => {
 });
 
 test('a denied camera permission offers system Settings', async () => {
-  const { services } = await renderEditProfile();
+  const { services } = await openEditProfile();
   services.photoPicker.isPermissionGranted = false;
   await choosePhotoAction('Take photo');
 
@@ -89,7 +89,7 @@ test('a denied camera permission offers system Settings', async () => {
 });
 
 test('a file that is no image is reported', async () => {
-  const { services } = await renderEditProfile();
+  const { services } = await openEditProfile();
   services.photoResizer.error = new Error('The file cannot be decoded');
 
   await choosePhotoAction('Choose from library');
@@ -98,7 +98,7 @@ test('a file that is no image is reported', async () => {
 });
 
 test('the avatar can be removed', async () => {
-  const { services, user } = await renderEditProfile({ avatarUrl: AVATAR_URL });
+  const { services, user } = await openEditProfile({ avatarUrl: AVATAR_URL });
   services.api.setResponse('DELETE /me/avatar', { ...user, avatarUrl: null });
 
   await choosePhotoAction('Remove photo');

@@ -11,7 +11,7 @@ const INCORRECT_PASSWORD_ERROR = {
   fieldErrors: { currentPassword: [{ code: 'incorrect_password', message: '' }] },
 };
 
-async function renderPasswordScreen({ hasPassword = true } = {}) {
+async function openPassword({ hasPassword = true } = {}) {
   const services = createFakeServices();
   const user = services.api.addUser({ hasPassword });
   services.api.setResponse(PASSWORD_ROUTE, { ...user, hasPassword: true });
@@ -20,8 +20,8 @@ async function renderPasswordScreen({ hasPassword = true } = {}) {
   return app;
 }
 
-async function renderResetForm() {
-  const { services, user } = await renderPasswordScreen();
+async function openResetForm() {
+  const { services, user } = await openPassword();
   const session = { ...services.api.createSession(user), passwordPrompt: 'reset' };
   services.api.setResponse('POST /auth/magic/verify', session);
   await pressControl('Forgot password?');
@@ -35,7 +35,7 @@ async function saveNewPassword() {
 }
 
 test('a change sends both passwords', async () => {
-  const { services } = await renderPasswordScreen();
+  const { services } = await openPassword();
   fillField('Current password', FAKE_PASSWORD);
 
   await saveNewPassword();
@@ -45,7 +45,7 @@ test('a change sends both passwords', async () => {
 });
 
 test('a change requires the current password', async () => {
-  await renderPasswordScreen();
+  await openPassword();
 
   await saveNewPassword();
 
@@ -53,7 +53,7 @@ test('a change requires the current password', async () => {
 });
 
 test('a wrong current password is an inline error', async () => {
-  const { services } = await renderPasswordScreen();
+  const { services } = await openPassword();
   services.api.setError(PASSWORD_ROUTE, INCORRECT_PASSWORD_ERROR);
   fillField('Current password', 'another-password');
 
@@ -63,7 +63,7 @@ test('a wrong current password is an inline error', async () => {
 });
 
 test('an account without a password can add one', async () => {
-  await renderPasswordScreen({ hasPassword: false });
+  await openPassword({ hasPassword: false });
 
   await saveNewPassword();
 
@@ -71,7 +71,7 @@ test('an account without a password can add one', async () => {
 });
 
 test('a reset link replaces the need for the current password', async () => {
-  const { services } = await renderResetForm();
+  const { services } = await openResetForm();
 
   await saveNewPassword();
 
@@ -79,7 +79,7 @@ test('a reset link replaces the need for the current password', async () => {
 });
 
 test('an expired reset asks for the current password', async () => {
-  const { services } = await renderResetForm();
+  const { services } = await openResetForm();
   services.api.setError(PASSWORD_ROUTE, INCORRECT_PASSWORD_ERROR);
 
   await saveNewPassword();

@@ -17,6 +17,16 @@ test('the card splits the places into Been and Want to go', async () => {
   expect(screen.getByLabelText('Want to go: 1')).toBeOnTheScreen();
 });
 
+test('a count of one has a singular label', async () => {
+  const services = createFakeServices();
+  const user = services.api.addUser();
+  services.api.addTag(user);
+
+  await renderProfile({ services, user });
+
+  expect(screen.getByLabelText('Country: 1')).toBeOnTheScreen();
+});
+
 test('a new account shows zeros and no bar', async () => {
   await renderProfile();
 
@@ -58,7 +68,7 @@ test('a setting that cannot be stored is reported', async () => {
 
   await pressControl('Dark', 'radio');
 
-  expect(screen.getByText("Couldn't save this setting")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't save your change")).toBeOnTheScreen();
 });
 
 test('signing out without unsent changes needs no confirmation', async () => {
@@ -69,19 +79,33 @@ test('signing out without unsent changes needs no confirmation', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
-test.each([
-  ['Cancel', true],
-  ['Sign out', false],
-])(
-  'with unsent changes, "%s" in the dialog keeps the session: %s',
-  async (buttonName, hasToken) => {
+describe('signing out with unsent changes', () => {
+  async function openSignOutDialog() {
     const { services } = await renderProfile();
     await createUnsentChange(services);
     await pressControl('Sign out');
-    expect(screen.getByText('Sign out with unsynced changes?')).toBeOnTheScreen();
+    return services;
+  }
 
-    await pressControl(buttonName);
+  test('counts the changes that would be lost', async () => {
+    await openSignOutDialog();
 
-    expect(services.tokenStorage.token !== null).toBe(hasToken);
-  },
-);
+    expect(screen.getByText('1 change saved only on this phone will be lost.')).toBeOnTheScreen();
+  });
+
+  test('keeps the session after "Cancel"', async () => {
+    const services = await openSignOutDialog();
+
+    await pressControl('Cancel');
+
+    expect(services.tokenStorage.token).not.toBeNull();
+  });
+
+  test('ends the session after the confirmation', async () => {
+    const services = await openSignOutDialog();
+
+    await pressControl('Sign out');
+
+    expect(services.tokenStorage.token).toBeNull();
+  });
+});

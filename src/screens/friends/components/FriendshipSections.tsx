@@ -5,13 +5,13 @@ import { useListFriendshipsQuery } from '../../../api/friendshipsApi';
 import type { Friendship } from '../../../api/generated';
 import { QueryErrorPlaceholder } from '../../../components/common/QueryErrorPlaceholder';
 import { SectionHeading } from '../../../components/common/SectionHeading';
-import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
 import { useRefreshControl } from '../../../components/common/useRefreshControl';
-import { OfflineActionsBanner } from '../../../components/users/OfflineActionsBanner';
+import { OfflineActionsBanner } from '../../../components/layout/OfflineActionsBanner';
 import { UserRowSkeleton } from '../../../components/users/UserRowSkeleton';
 import { useFriendshipGroups } from '../../../hooks/useFriendshipGroups';
 import { spacing } from '../../../styles/tokens';
 import { FriendshipRow } from './FriendshipRow';
+import { NoFriendsPlaceholder } from './NoFriendsPlaceholder';
 import { OwnHandleCard } from './OwnHandleCard';
 
 export function FriendshipSections() {
@@ -29,13 +29,7 @@ export function FriendshipSections() {
 
   function renderPlaceholder() {
     if (friendshipsQuery.data) {
-      return (
-        <StatePlaceholder
-          icon="account-multiple-plus-outline"
-          message="Friends see the tags and lists that you share with them."
-          title="No friends yet — search by handle."
-        />
-      );
+      return <NoFriendsPlaceholder />;
     }
     return friendshipsQuery.isError ? (
       <QueryErrorPlaceholder query={friendshipsQuery} />

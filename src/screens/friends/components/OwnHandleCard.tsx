@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CircleIconButton } from '../../../components/common/CircleIconButton';
+import { OutlinedCard } from '../../../components/common/OutlinedCard';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { useShareActions } from '../../../components/sharing/useShareActions';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentUser } from '../../../store/profileSelectors';
-import type { Theme } from '../../../styles/theme';
-import { useThemedStyles } from '../../../styles/useThemedStyles';
+import { spacing } from '../../../styles/tokens';
 
 export function OwnHandleCard() {
   const navigation = useNavigation();
-  const styles = useThemedStyles(buildStyles);
   const handle = useAppSelector(selectCurrentUser)?.handle;
   const { shareHandle } = useShareActions();
 
@@ -19,7 +18,7 @@ export function OwnHandleCard() {
   }
 
   return (
-    <View style={styles.card}>
+    <OutlinedCard style={styles.card}>
       <View style={styles.text}>
         <ThemedText color="fgSecondary" variant="captionMedium">
           Your handle
@@ -39,24 +38,19 @@ export function OwnHandleCard() {
         onPress={() => void shareHandle(handle)}
         variant="tinted"
       />
-    </View>
+    </OutlinedCard>
   );
 }
 
-const buildStyles = ({ colors, radii, spacing }: Theme) =>
-  StyleSheet.create({
-    card: {
-      alignItems: 'center',
-      backgroundColor: colors.bgElevated,
-      borderColor: colors.strokeSubtle,
-      borderRadius: radii.radius20,
-      borderWidth: 1,
-      flexDirection: 'row',
-      gap: spacing.space8,
-      marginHorizontal: spacing.space16,
-      marginTop: spacing.space8,
-      padding: 10,
-      paddingLeft: spacing.space16,
-    },
-    text: { flex: 1 },
-  });
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.space8,
+    marginHorizontal: spacing.space16,
+    marginTop: spacing.space8,
+    padding: 10,
+    paddingLeft: spacing.space16,
+  },
+  text: { flex: 1 },
+});

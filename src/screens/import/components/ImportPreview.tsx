@@ -41,7 +41,7 @@ export function ImportPreview({ importDetail }: ImportPreviewProps) {
         message={placeCount > 0 ? `In ${fileName}` : `${fileName} has no saved places or pins.`}
         title={placeCount > 0 ? `${formatQuantity(placeCount, 'place')} found` : 'No places found'}
       />
-      {confirmLabel && (
+      {confirmLabel !== null && (
         <>
           <PreviewCounts summary={importDetail} />
           <PreferenceGroup>

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import type { ImportSummary } from '../../../api/generated';
+import { OutlinedCard } from '../../../components/common/OutlinedCard';
 import { ThemedText } from '../../../components/common/ThemedText';
+import { OfflineActionsBanner } from '../../../components/layout/OfflineActionsBanner';
 import { ScreenIntroduction } from '../../../components/layout/ScreenIntroduction';
 import { ScreenScaffold } from '../../../components/layout/ScreenScaffold';
-import { OfflineActionsBanner } from '../../../components/users/OfflineActionsBanner';
 import { formatQuantity } from '../../../domain/formatting';
-import type { Theme } from '../../../styles/theme';
-import { useThemedStyles } from '../../../styles/useThemedStyles';
+import { spacing } from '../../../styles/tokens';
 import { ConfirmImportButton } from './ConfirmImportButton';
 import { ProgressBar } from './ProgressBar';
 
@@ -16,7 +16,6 @@ interface ImportProgressProps {
 
 /** Shows an import that is running, or that failed and can resume. */
 export function ImportProgress({ summary }: ImportProgressProps) {
-  const styles = useThemedStyles(buildStyles);
   const { id, fileName, importedCount, newCount, visibility } = summary;
   const hasFailed = summary.status === 'failed';
   const percent = newCount === 0 ? 100 : Math.floor((100 * importedCount) / newCount);
@@ -44,7 +43,7 @@ export function ImportProgress({ summary }: ImportProgressProps) {
           title="Importing your places"
         />
       )}
-      <View style={styles.card}>
+      <OutlinedCard style={styles.card}>
         <View style={styles.titleRow}>
           <ThemedText numberOfLines={1} style={styles.fileName} variant="controlMedium">
             {fileName}
@@ -55,21 +54,13 @@ export function ImportProgress({ summary }: ImportProgressProps) {
         <ThemedText color="fgSecondary" variant="captionLarge">
           {importedCount.toLocaleString('en')} of {formatQuantity(newCount, 'place')}
         </ThemedText>
-      </View>
+      </OutlinedCard>
     </ScreenScaffold>
   );
 }
 
-const buildStyles = ({ colors, radii, spacing }: Theme) =>
-  StyleSheet.create({
-    card: {
-      backgroundColor: colors.bgElevated,
-      borderColor: colors.strokeSubtle,
-      borderRadius: radii.radius20,
-      borderWidth: 1,
-      gap: spacing.space12,
-      padding: spacing.space16,
-    },
-    titleRow: { flexDirection: 'row', gap: spacing.space12 },
-    fileName: { flex: 1 },
-  });
+const styles = StyleSheet.create({
+  card: { gap: spacing.space12, padding: spacing.space16 },
+  titleRow: { flexDirection: 'row', gap: spacing.space12 },
+  fileName: { flex: 1 },
+});

@@ -12,7 +12,6 @@ interface ActionTileProps {
   label: string;
   accessibilityLabel?: string;
   color?: ColorToken;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -21,22 +20,19 @@ export function ActionTile({
   label,
   accessibilityLabel = label,
   color = 'fgDefault',
-  isDisabled = false,
   onPress,
 }: ActionTileProps) {
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
-  const foregroundColor = isDisabled ? 'fgTertiary' : color;
 
   return (
     <ScalePressable
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.tile, isLargeText && styles.halfWidthTile]}
     >
-      <Icon color={foregroundColor} name={icon} />
-      <ThemedText color={foregroundColor} numberOfLines={1} variant="captionMedium">
+      <Icon color={color} name={icon} />
+      <ThemedText color={color} numberOfLines={1} variant="captionMedium">
         {label}
       </ThemedText>
     </ScalePressable>

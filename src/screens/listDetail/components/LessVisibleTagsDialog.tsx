@@ -1,7 +1,7 @@
 import type { ListWithTags } from '../../../api/listsApi';
 import { ConfirmationDialog } from '../../../components/common/ConfirmationDialog';
 import { TextButton } from '../../../components/common/TextButton';
-import { useListWrite } from '../../../components/lists/useListWrite';
+import { useLocalWrite } from '../../../components/forms/useLocalWrite';
 import { VISIBILITY_APPEARANCE } from '../../../components/tags/tagAppearance';
 import { formatQuantity } from '../../../domain/formatting';
 import { findLessVisibleTags } from '../../../domain/listContents';
@@ -21,7 +21,7 @@ export function LessVisibleTagsDialog({
   onContinue,
   onCancel,
 }: LessVisibleTagsDialogProps) {
-  const runListWrite = useListWrite();
+  const runLocalWrite = useLocalWrite();
   const lessVisibleTags = findLessVisibleTags(tags, list.visibility);
   const ownTagIds = lessVisibleTags.filter(tag => tag.ownerId === list.ownerId).map(tag => tag.id);
   const savedTagCount = lessVisibleTags.length - ownTagIds.length;
@@ -38,7 +38,7 @@ export function LessVisibleTagsDialog({
   };
 
   function changeOwnTags() {
-    void runListWrite(setTagFields(ownTagIds, { visibility: list.visibility }), onContinue);
+    void runLocalWrite(setTagFields(ownTagIds, { visibility: list.visibility }), onContinue);
   }
 
   if (ownTagIds.length === 0) {

@@ -1,4 +1,4 @@
-import { OFFLINE_MESSAGE } from '../../../api/failureMessages';
+import { OfflineBanner } from '../../../components/common/OfflineBanner';
 import { StatusBanner } from '../../../components/common/StatusBanner';
 import { formatQuantity } from '../../../domain/formatting';
 import type { DisplayList } from '../../../domain/list';
@@ -30,13 +30,10 @@ export function ListNotices({ list, isOwn }: ListNoticesProps) {
         />
       )}
       {failureReason === null && !isOnline && (
-        <StatusBanner
-          hue="neutral"
-          icon="cloud-off-outline"
+        <OfflineBanner
           message={
             isOwn ? 'Changes will sync when you reconnect.' : 'This list may be out of date.'
           }
-          title={OFFLINE_MESSAGE}
         />
       )}
       {list.unavailableTagCount > 0 && (

@@ -16,8 +16,11 @@ import {
 import type { DisplayTagSummary } from '../../../domain/tag';
 import { getSubcategoryLabel } from '../../../domain/taxonomy';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { spacing } from '../../../styles/tokens';
 import { ROW_THUMBNAIL_SIZE } from './listLayout';
+
+const NARROW_THUMBNAIL_SIZE = 48;
 
 interface ListTagRowProps extends Pick<
   PressableProps,
@@ -36,6 +39,8 @@ export const ListTagRow = memo(function ListTagRowContent({
 }: ListTagRowProps) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
+  const thumbnailSize = isNarrowWindow ? NARROW_THUMBNAIL_SIZE : ROW_THUMBNAIL_SIZE;
 
   return (
     <ScalePressable
@@ -48,11 +53,11 @@ export const ListTagRow = memo(function ListTagRowContent({
       <ThemedText style={styles.number} variant="controlSmall">
         {index + 1}
       </ThemedText>
-      <TagThumbnail category={tag.category} size={ROW_THUMBNAIL_SIZE} source={tag.thumbnail} />
+      <TagThumbnail category={tag.category} size={thumbnailSize} source={tag.thumbnail} />
       <View style={styles.text}>
         <View style={styles.line}>
           <ThemedText
-            numberOfLines={isLargeText ? 2 : 1}
+            numberOfLines={isLargeText || isNarrowWindow ? 2 : 1}
             style={styles.shrinkableText}
             variant="headingSmall"
           >

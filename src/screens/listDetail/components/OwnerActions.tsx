@@ -5,11 +5,9 @@ import type { ListWithTags } from '../../../api/listsApi';
 import { ConfirmationDialog } from '../../../components/common/ConfirmationDialog';
 import { useToast } from '../../../components/common/ToastProvider';
 import { VisibilitySheet } from '../../../components/common/VisibilitySheet';
+import { useLocalWrite } from '../../../components/forms/useLocalWrite';
 import { ListFormSheet } from '../../../components/lists/ListFormSheet';
-import { useListWrite } from '../../../components/lists/useListWrite';
 import { VISIBILITY_APPEARANCE } from '../../../components/tags/tagAppearance';
-import { useAppSelector } from '../../../store/hooks';
-import { selectIsListOnServer } from '../../../store/listSelectors';
 import { spacing } from '../../../styles/tokens';
 import { removeList, setListFields } from '../../../sync/listWrites';
 import { useListSharing } from '../hooks/useListSharing';
@@ -18,9 +16,8 @@ import { LessVisibleTagsDialog } from './LessVisibleTagsDialog';
 
 export function OwnerActions({ list, tags }: ListWithTags) {
   const navigation = useNavigation();
-  const runListWrite = useListWrite();
+  const runLocalWrite = useLocalWrite();
   const showToast = useToast();
-  const isOnServer = useAppSelector(state => selectIsListOnServer(state, list.id));
   const sharing = useListSharing(list, tags);
   const [openPrompt, setOpenPrompt] = useState<'delete' | 'rename' | null>(null);
   const closePrompt = () => setOpenPrompt(null);
@@ -30,7 +27,7 @@ export function OwnerActions({ list, tags }: ListWithTags) {
     // Leaving first keeps the screen from requesting the list that has left the store.
     closePrompt();
     navigation.goBack();
-    void runListWrite(removeList(list.id), () => showToast('List deleted'));
+    void runLocalWrite(removeList(list.id), () => showToast('List deleted'));
   }
 
   return (
@@ -42,12 +39,7 @@ export function OwnerActions({ list, tags }: ListWithTags) {
         onPress={sharing.startVisibilityChange}
       />
       <ActionTile icon="pencil-outline" label="Rename" onPress={() => setOpenPrompt('rename')} />
-      <ActionTile
-        icon="export-variant"
-        isDisabled={!isOnServer}
-        label="Share"
-        onPress={sharing.startSharing}
-      />
+      <ActionTile icon="export-variant" label="Share" onPress={sharing.startSharing} />
       <ActionTile
         color="dangerFg"
         icon="trash-can-outline"
@@ -75,18 +67,21 @@ export function OwnerActions({ list, tags }: ListWithTags) {
           tags={tags}
         />
       )}
-      <ListFormSheet
-        buildWrite={({ name, description }) => setListFields(list.id, { name, description })}
-        isVisible={openPrompt === 'rename'}
-        onClose={closePrompt}
-        submitLabel="Save"
-        title="Rename list"
-        values={{
-          name: list.name,
-          description: list.description ?? '',
-          visibility: list.visibility,
-        }}
-      />
+      {openPrompt === 'rename' && (
+        <ListFormSheet
+          onClose={closePrompt}
+          onSubmit={({ name, description }) =>
+            runLocalWrite(setListFields(list.id, { name, description }), closePrompt)
+          }
+          submitLabel="Save"
+          title="Rename list"
+          values={{
+            name: list.name,
+            description: list.description ?? '',
+            visibility: list.visibility,
+          }}
+        />
+      )}
       <ConfirmationDialog
         confirmLabel="Delete list"
         isVisible={openPrompt === 'delete'}

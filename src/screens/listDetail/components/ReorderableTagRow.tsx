@@ -4,7 +4,7 @@ import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '../../../components/common/Icon';
 import { type MenuItem, PopupMenu } from '../../../components/common/PopupMenu';
 import { useToast } from '../../../components/common/ToastProvider';
-import { useListWrite } from '../../../components/lists/useListWrite';
+import { useLocalWrite } from '../../../components/forms/useLocalWrite';
 import type { DisplayList } from '../../../domain/list';
 import type { DisplayTagSummary } from '../../../domain/tag';
 import { compareVisibility } from '../../../domain/visibilityOrder';
@@ -32,7 +32,7 @@ export const ReorderableTagRow = memo(function ReorderableTagRowContent({
   const styles = useThemedStyles(buildStyles);
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
-  const runListWrite = useListWrite();
+  const runLocalWrite = useLocalWrite();
   const showToast = useToast();
   const handleRef = useRef<View>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -54,7 +54,7 @@ export const ReorderableTagRow = memo(function ReorderableTagRowContent({
     icon: 'bookmark-remove-outline',
     isDestructive: true,
     onPress: () =>
-      void runListWrite(removeTagFromList(list.id, tag.id), () =>
+      void runLocalWrite(removeTagFromList(list.id, tag.id), () =>
         showToast(`Removed from ${list.name}`),
       ),
   });

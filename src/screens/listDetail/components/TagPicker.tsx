@@ -6,8 +6,9 @@ import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
 import { StatusBanner } from '../../../components/common/StatusBanner';
 import { TextButton } from '../../../components/common/TextButton';
 import { useToast } from '../../../components/common/ToastProvider';
+import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
+import { useLocalWrite } from '../../../components/forms/useLocalWrite';
 import { ScreenScaffold } from '../../../components/layout/ScreenScaffold';
-import { useListWrite } from '../../../components/lists/useListWrite';
 import { formatQuantity } from '../../../domain/formatting';
 import { type DisplayList, MAX_LIST_TAG_COUNT } from '../../../domain/list';
 import { getRemainingCapacity } from '../../../domain/listContents';
@@ -15,6 +16,7 @@ import type { DisplayTagSummary } from '../../../domain/tag';
 import { spacing } from '../../../styles/tokens';
 import { addTagsToList } from '../../../sync/listWrites';
 import { useAddableTags } from '../hooks/useAddableTags';
+import { NoAddableTagsPlaceholder } from './NoAddableTagsPlaceholder';
 import { TagPickerRow } from './TagPickerRow';
 
 interface TagPickerProps {
@@ -23,7 +25,7 @@ interface TagPickerProps {
 
 export function TagPicker({ list }: TagPickerProps) {
   const navigation = useNavigation();
-  const runListWrite = useListWrite();
+  const runLocalWrite = useLocalWrite();
   const showToast = useToast();
   const [query, setQuery] = useState('');
   const [selectedTags, setSelectedTags] = useState<DisplayTagSummary[]>([]);
@@ -43,7 +45,7 @@ export function TagPicker({ list }: TagPickerProps) {
 
   async function addSelectedTags() {
     setIsSaving(true);
-    await runListWrite(addTagsToList(list.id, selectedTags), () => {
+    await runLocalWrite(addTagsToList(list.id, selectedTags), () => {
       navigation.goBack();
       showToast(`Added ${selectionLabel}`);
     });
@@ -52,12 +54,7 @@ export function TagPicker({ list }: TagPickerProps) {
 
   function renderPlaceholder() {
     return query.trim() === '' ? (
-      <StatePlaceholder
-        action={{ label: 'Tag a place', onPress: () => navigation.navigate('TagEditor', {}) }}
-        icon="map-marker-plus-outline"
-        message="Tags that you create or save will show up here."
-        title="No places to add"
-      />
+      <NoAddableTagsPlaceholder listId={list.id} />
     ) : (
       <StatePlaceholder
         hue="neutral"
@@ -117,6 +114,7 @@ export function TagPicker({ list }: TagPickerProps) {
           />
         )}
       />
+      <UnsavedChangesGuard hasChanges={hasSelection && !isSaving} />
     </ScreenScaffold>
   );
 }

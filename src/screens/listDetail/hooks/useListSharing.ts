@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import type { Visibility } from '../../../api/generated';
-import { useListWrite } from '../../../components/lists/useListWrite';
+import { useToast } from '../../../components/common/ToastProvider';
+import { useLocalWrite } from '../../../components/forms/useLocalWrite';
 import { useShareActions } from '../../../components/sharing/useShareActions';
 import type { DisplayList } from '../../../domain/list';
 import { findLessVisibleTags } from '../../../domain/listContents';
 import type { DisplayTagSummary } from '../../../domain/tag';
+import { useAppSelector } from '../../../store/hooks';
+import { selectIsListOnServer } from '../../../store/listSelectors';
 import { setListFields } from '../../../sync/listWrites';
 
 /** Both purposes have the same steps. Only `share` ends in the system's share sheet. */
@@ -25,8 +28,10 @@ interface ListSharing {
 
 /** The steps are: choose a visibility, decide about less visible tags, then share the link. */
 export function useListSharing(list: DisplayList, tags: DisplayTagSummary[]): ListSharing {
-  const runListWrite = useListWrite();
+  const runLocalWrite = useLocalWrite();
   const { shareList } = useShareActions();
+  const showToast = useToast();
+  const isOnServer = useAppSelector(state => selectIsListOnServer(state, list.id));
   const [visibilitySheetPurpose, setVisibilitySheetPurpose] = useState<Purpose | null>(null);
   const [tagsDialogPurpose, setTagsDialogPurpose] = useState<Purpose | null>(null);
 
@@ -48,7 +53,9 @@ export function useListSharing(list: DisplayList, tags: DisplayTagSummary[]): Li
   }
 
   function startSharing() {
-    if (list.visibility === 'private') {
+    if (!isOnServer) {
+      showToast('You can share this list once it has synced');
+    } else if (list.visibility === 'private') {
       setVisibilitySheetPurpose('share');
     } else {
       checkTags(list.visibility, 'share');
@@ -56,7 +63,7 @@ export function useListSharing(list: DisplayList, tags: DisplayTagSummary[]): Li
   }
 
   function selectVisibility(visibility: Visibility) {
-    void runListWrite(setListFields(list.id, { visibility }), () => {
+    void runLocalWrite(setListFields(list.id, { visibility }), () => {
       if (visibility !== 'private') {
         checkTags(visibility, visibilitySheetPurpose);
       }

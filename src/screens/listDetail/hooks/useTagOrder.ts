@@ -1,7 +1,7 @@
 import { startTransition, useCallback, useOptimistic } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
-import { useListWrite } from '../../../components/lists/useListWrite';
+import { useLocalWrite } from '../../../components/forms/useLocalWrite';
 import type { DisplayTagSummary } from '../../../domain/tag';
 import { reorderList } from '../../../sync/listWrites';
 
@@ -15,7 +15,7 @@ interface TagOrder {
  * the new order, so that a dropped row does not jump back.
  */
 export function useTagOrder(listId: string, storedTags: DisplayTagSummary[]): TagOrder {
-  const runListWrite = useListWrite();
+  const runLocalWrite = useLocalWrite();
   const [orderedTags, setOrderedTags] = useOptimistic(storedTags);
 
   const moveTag = useCallback(
@@ -24,12 +24,12 @@ export function useTagOrder(listId: string, storedTags: DisplayTagSummary[]): Ta
       const tagIds = movedTags.map(tag => tag.id);
       startTransition(async () => {
         setOrderedTags(movedTags);
-        await runListWrite(reorderList(listId, tagIds), () =>
+        await runLocalWrite(reorderList(listId, tagIds), () =>
           AccessibilityInfo.announceForAccessibility(`Moved to ${toIndex + 1} of ${tagIds.length}`),
         );
       });
     },
-    [listId, orderedTags, runListWrite, setOrderedTags],
+    [listId, orderedTags, runLocalWrite, setOrderedTags],
   );
 
   return { orderedTags, moveTag };

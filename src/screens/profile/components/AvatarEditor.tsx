@@ -75,6 +75,7 @@ export function AvatarEditor({ user }: AvatarEditorProps) {
           action={{ label: 'Open Settings', onPress: () => void links.openSystemSettings() }}
           hue="warning"
           icon="camera-off-outline"
+          isStacked
           title="Allow access to add your photo"
         />
       )}

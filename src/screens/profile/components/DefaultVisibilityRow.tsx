@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { PreferenceRow } from '../../../components/common/PreferenceRow';
 import { VisibilitySheet } from '../../../components/common/VisibilitySheet';
+import { useLocalWrite } from '../../../components/forms/useLocalWrite';
 import { VISIBILITY_APPEARANCE } from '../../../components/tags/tagAppearance';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDefaultVisibility } from '../../../store/profileSelectors';
 import { setDefaultVisibility } from '../../../sync/profileWrites';
-import { useSettingWriter } from '../hooks/useSettingWriter';
 
 export function DefaultVisibilityRow() {
   const defaultVisibility = useAppSelector(selectDefaultVisibility);
-  const writeSetting = useSettingWriter();
+  const runLocalWrite = useLocalWrite();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
@@ -24,7 +24,7 @@ export function DefaultVisibilityRow() {
         description="New tags start with this. Your existing tags don't change."
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        onSelect={visibility => writeSetting(setDefaultVisibility(visibility))}
+        onSelect={visibility => void runLocalWrite(setDefaultVisibility(visibility))}
         title="Default visibility"
         value={defaultVisibility}
       />

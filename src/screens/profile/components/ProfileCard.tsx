@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UserSummary } from '../../../api/generated';
+import { OutlinedCard } from '../../../components/common/OutlinedCard';
 import { TextButton } from '../../../components/common/TextButton';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { UserAvatar } from '../../../components/common/UserAvatar';
@@ -9,8 +10,7 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useAppSelector } from '../../../store/hooks';
 import { selectOwnTags } from '../../../store/tagSelectors';
-import type { Theme } from '../../../styles/theme';
-import { useThemedStyles } from '../../../styles/useThemedStyles';
+import { radii, spacing } from '../../../styles/tokens';
 import { TravelCounts } from './TravelCounts';
 import { VisitStatusBar } from './VisitStatusBar';
 
@@ -20,7 +20,6 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({ user, onEditPress }: ProfileCardProps) {
-  const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
   const isStacked = useIsNarrowWindow() || isLargeText;
   const tags = useAppSelector(selectOwnTags);
@@ -38,7 +37,7 @@ export function ProfileCard({ user, onEditPress }: ProfileCardProps) {
   );
 
   return (
-    <View style={styles.card}>
+    <OutlinedCard style={styles.card}>
       <View style={styles.header}>
         <UserAvatar size={68} user={user} />
         {!isStacked && names}
@@ -53,25 +52,17 @@ export function ProfileCard({ user, onEditPress }: ProfileCardProps) {
       {isStacked && names}
       <TravelCounts statistics={statistics} />
       {statistics.placeCount > 0 && <VisitStatusBar statistics={statistics} />}
-    </View>
+    </OutlinedCard>
   );
 }
 
-const buildStyles = ({ colors, radii, spacing }: Theme) =>
-  StyleSheet.create({
-    card: {
-      backgroundColor: colors.bgElevated,
-      borderColor: colors.strokeSubtle,
-      borderRadius: radii.radius28,
-      borderWidth: 1,
-      gap: 14,
-      padding: spacing.space16,
-    },
-    header: {
-      alignItems: 'center',
-      flexDirection: 'row',
-      gap: spacing.space12,
-      justifyContent: 'space-between',
-    },
-    inlineNames: { flex: 1 },
-  });
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.radius28, gap: 14, padding: spacing.space16 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.space12,
+    justifyContent: 'space-between',
+  },
+  inlineNames: { flex: 1 },
+});

@@ -1,10 +1,10 @@
 import { PreferenceRow } from '../../../components/common/PreferenceRow';
 import { SegmentedControl, type SegmentOption } from '../../../components/common/SegmentedControl';
+import { useLocalWrite } from '../../../components/forms/useLocalWrite';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../../styles/ThemeProvider';
 import type { ThemeName } from '../../../styles/theme';
 import { setTheme } from '../../../sync/profileWrites';
-import { useSettingWriter } from '../hooks/useSettingWriter';
 
 const THEME_OPTIONS: SegmentOption<ThemeName>[] = [
   { value: 'dark', label: 'Dark', icon: 'weather-night' },
@@ -14,7 +14,7 @@ const TEXT_ONLY_OPTIONS = THEME_OPTIONS.map(({ value, label }) => ({ value, labe
 
 export function ThemeRow() {
   const { name: themeName } = useTheme();
-  const writeSetting = useSettingWriter();
+  const runLocalWrite = useLocalWrite();
   const options = useIsNarrowWindow() ? TEXT_ONLY_OPTIONS : THEME_OPTIONS;
 
   return (
@@ -25,7 +25,7 @@ export function ThemeRow() {
         <SegmentedControl
           isCompact
           label="Theme"
-          onChange={name => writeSetting(setTheme(name))}
+          onChange={name => void runLocalWrite(setTheme(name))}
           options={options}
           value={themeName}
         />

@@ -16,10 +16,11 @@ export function TravelCounts({ statistics }: TravelCountsProps) {
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
   const isLoading = useAppSelector(selectIsFirstPullPending);
+  const { placeCount, cityCount, countryCount } = statistics;
   const counts = [
-    { label: 'Places', count: statistics.placeCount },
-    { label: 'Cities', count: statistics.cityCount },
-    { label: 'Countries', count: statistics.countryCount },
+    { label: placeCount === 1 ? 'Place' : 'Places', count: placeCount },
+    { label: cityCount === 1 ? 'City' : 'Cities', count: cityCount },
+    { label: countryCount === 1 ? 'Country' : 'Countries', count: countryCount },
   ];
 
   return (

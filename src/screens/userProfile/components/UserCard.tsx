@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UserSummary } from '../../../api/generated';
+import { OutlinedCard } from '../../../components/common/OutlinedCard';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { UserAvatar } from '../../../components/common/UserAvatar';
-import type { Theme } from '../../../styles/theme';
-import { useThemedStyles } from '../../../styles/useThemedStyles';
+import { radii, spacing } from '../../../styles/tokens';
 
 interface UserCardProps {
   user: UserSummary;
@@ -13,10 +13,8 @@ interface UserCardProps {
 }
 
 export function UserCard({ user, children }: UserCardProps) {
-  const styles = useThemedStyles(buildStyles);
-
   return (
-    <View style={styles.card}>
+    <OutlinedCard style={styles.card}>
       <UserAvatar size={68} user={user} />
       <View style={styles.text}>
         <ThemedText role="heading" variant="headingLarge">
@@ -27,24 +25,20 @@ export function UserCard({ user, children }: UserCardProps) {
         </ThemedText>
         {children ? <View style={styles.controls}>{children}</View> : null}
       </View>
-    </View>
+    </OutlinedCard>
   );
 }
 
-const buildStyles = ({ colors, radii, spacing }: Theme) =>
-  StyleSheet.create({
-    card: {
-      alignItems: 'center',
-      backgroundColor: colors.bgElevated,
-      borderColor: colors.strokeSubtle,
-      borderRadius: radii.radius28,
-      borderWidth: 1,
-      flexDirection: 'row',
-      gap: spacing.space16,
-      marginHorizontal: spacing.space16,
-      marginTop: spacing.space8,
-      padding: spacing.space16,
-    },
-    text: { flex: 1 },
-    controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.space8 },
-  });
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    borderRadius: radii.radius28,
+    flexDirection: 'row',
+    gap: spacing.space16,
+    marginHorizontal: spacing.space16,
+    marginTop: spacing.space8,
+    padding: spacing.space16,
+  },
+  text: { flex: 1 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.space8 },
+});

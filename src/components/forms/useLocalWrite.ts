@@ -4,17 +4,17 @@ import type { AppThunk } from '../../store/storeTypes';
 import { ListFullError } from '../../sync/listMembership';
 import { useToast } from '../common/ToastProvider';
 
-type RunListWrite = <Result>(
+type RunLocalWrite = <Result>(
   write: AppThunk<Promise<Result>>,
   onSuccess?: (result: Result) => void,
 ) => Promise<void>;
 
 /** Returns a function that dispatches a local write, and shows a toast if the write fails. */
-export function useListWrite(): RunListWrite {
+export function useLocalWrite(): RunLocalWrite {
   const dispatch = useAppDispatch();
   const showToast = useToast();
 
-  return useCallback<RunListWrite>(
+  return useCallback<RunLocalWrite>(
     (write, onSuccess) =>
       dispatch(write).then(onSuccess, (error: unknown) =>
         showToast(

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { OFFLINE_MESSAGE } from '../../api/failureMessages';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
-import { StatusBanner } from '../common/StatusBanner';
+import { OfflineBanner } from '../common/OfflineBanner';
 
 interface OfflineActionsBannerProps {
   message: string;
@@ -15,15 +14,7 @@ export function OfflineActionsBanner({ message }: OfflineActionsBannerProps) {
   if (isOnline) {
     return null;
   }
-  return (
-    <StatusBanner
-      hue="neutral"
-      icon="cloud-off-outline"
-      message={message}
-      style={styles.banner}
-      title={OFFLINE_MESSAGE}
-    />
-  );
+  return <OfflineBanner message={message} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { pressControl } from '../support/pressControl';
-import { flushPromises, renderApp } from '../support/renderApp';
-
-jest.useFakeTimers();
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { pressControl } from '../../support/pressControl';
+import { flushPromises, renderApp } from '../../support/renderApp';
 
 async function openExportSheet({ hasTags = true } = {}) {
   const services = createFakeServices();

@@ -15,6 +15,7 @@ import { OptionRow } from '../common/OptionRow';
 import { StatusBanner } from '../common/StatusBanner';
 import { TextButton } from '../common/TextButton';
 import { useToast } from '../common/ToastProvider';
+import { FormSheet } from '../forms/FormSheet';
 
 const REASON_OPTIONS: { reason: ReportFormValues['reason']; title: string; icon: IconName }[] = [
   { reason: 'spam', title: 'Spam', icon: 'bullhorn-outline' },
@@ -23,15 +24,15 @@ const REASON_OPTIONS: { reason: ReportFormValues['reason']; title: string; icon:
   { reason: 'other', title: 'Something else', icon: 'dots-horizontal' },
 ];
 
-interface ReportFormProps {
+interface ReportSheetProps {
   target: ReportTarget;
-  onSent: () => void;
+  onClose: () => void;
 }
 
-export function ReportForm({ target: { targetId, targetType }, onSent }: ReportFormProps) {
-  const [createReport, { error, isLoading }] = useCreateReportMutation();
+export function ReportSheet({ target: { targetId, targetType }, onClose }: ReportSheetProps) {
+  const [createReport, { error, isError, isLoading }] = useCreateReportMutation();
   const showToast = useToast();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { note: '' },
   });
@@ -43,13 +44,17 @@ export function ReportForm({ target: { targetId, targetType }, onSent }: ReportF
   const sendReport = handleSubmit(async values => {
     const result = await createReport({ targetId, targetType, ...values });
     if (!result.error) {
-      onSent();
+      onClose();
       showToast('Report sent');
     }
   });
 
   return (
-    <>
+    <FormSheet
+      hasChanges={formState.dirtyFields.note === true}
+      onClose={onClose}
+      title="Why are you reporting this?"
+    >
       <View aria-label="Reason" role="radiogroup">
         {REASON_OPTIONS.map(({ reason, title, icon }) => (
           <OptionRow
@@ -65,7 +70,7 @@ export function ReportForm({ target: { targetId, targetType }, onSent }: ReportF
         <FieldError message={reasonState.error.message} />
       )}
       <FormTextField control={control} label="Note (optional)" multiline name="note" />
-      {error && (
+      {isError && (
         <StatusBanner
           hue="danger"
           icon="alert-circle"
@@ -73,6 +78,6 @@ export function ReportForm({ target: { targetId, targetType }, onSent }: ReportF
         />
       )}
       <TextButton isBusy={isLoading} label="Send report" onPress={() => void sendReport()} />
-    </>
+    </FormSheet>
   );
 }

@@ -1,13 +1,13 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmationDialog } from '../../../components/common/ConfirmationDialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
-interface DiscardChangesDialogProps {
+interface UnsavedChangesGuardProps {
   hasChanges: boolean;
 }
 
 /** While `hasChanges` is true, asks before any navigation that would close the screen. */
-export function DiscardChangesDialog({ hasChanges }: DiscardChangesDialogProps) {
+export function UnsavedChangesGuard({ hasChanges }: UnsavedChangesGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -16,13 +16,10 @@ export function DiscardChangesDialog({ hasChanges }: DiscardChangesDialogProps) 
     return null;
   }
   return (
-    <ConfirmationDialog
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
+    <DiscardChangesDialog
       isVisible
       onCancel={() => setBlockedAction(null)}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      title="Discard changes?"
+      onDiscard={() => navigation.dispatch(blockedAction)}
     />
   );
 }
