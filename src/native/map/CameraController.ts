@@ -51,6 +51,12 @@ export class CameraController implements MapCamera {
     }
   }
 
+  repeatUnfinishedMove(): void {
+    if (this.unfinishedMove !== null) {
+      this.startMove(this.unfinishedMove);
+    }
+  }
+
   recordMoveStart(): void {
     this.idleCamera = null;
   }

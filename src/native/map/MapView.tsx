@@ -60,6 +60,12 @@ export function MapView({
     }
   }
 
+  // Android creates the map again when its screen is uncovered, with the camera that it saved.
+  function handleMapReady() {
+    setIsReady(true);
+    camera.repeatUnfinishedMove();
+  }
+
   function handleMoveEnd() {
     camera.recordMoveEnd();
     void reportViewport();
@@ -90,7 +96,7 @@ export function MapView({
           showsIndoors={false}
           showsMyLocationButton={false}
           toolbarEnabled={false}
-          onMapReady={() => setIsReady(true)}
+          onMapReady={handleMapReady}
           onRegionChangeStart={() => camera.recordMoveStart()}
           onRegionChangeComplete={handleMoveEnd}
           onPress={() => onPress?.()}

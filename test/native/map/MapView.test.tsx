@@ -92,6 +92,20 @@ test('a move that is requested early runs when the map is ready', async () => {
   ]);
 });
 
+test('a move that is requested under another screen runs when the map is ready again', async () => {
+  const { camera } = renderMap();
+  await sendMapEvent('mapReady');
+  camera.moveCenter(MILAN_CENTER, 400);
+  mapCommands.animateCamera.mockClear();
+
+  await sendMapEvent('mapReady');
+
+  expect(mapCommands.animateCamera).toHaveBeenCalledWith(
+    { center: MILAN_LAT_LNG },
+    { duration: 400 },
+  );
+});
+
 test('a move with a duration of 0 is not animated', async () => {
   const { camera } = renderMap();
   await sendMapEvent('mapReady');
