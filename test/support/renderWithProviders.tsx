@@ -9,19 +9,11 @@ import { DevicePositionProvider } from '../../src/hooks/DevicePositionProvider';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { createAppStore } from '../../src/store/createAppStore';
 import { ThemeProvider } from '../../src/styles/ThemeProvider';
-import type { ThemeName } from '../../src/styles/theme';
-import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
-
-interface RenderOptions {
-  services?: FakeServices;
-  themeName?: ThemeName;
-}
+import { createFakeServices } from '../fakes/createFakeServices';
 
 /** Renders one component with an empty store, and without navigation or sync. */
-export function renderWithProviders(
-  element: ReactElement,
-  { services = createFakeServices(), themeName = 'light' }: RenderOptions = {},
-) {
+export function renderWithProviders(element: ReactElement) {
+  const services = createFakeServices();
   const store = createAppStore(services);
 
   function Providers({ children }: PropsWithChildren) {
@@ -30,7 +22,7 @@ export function renderWithProviders(
         <SafeAreaProvider>
           <ServicesContext value={services}>
             <StoreProvider store={store}>
-              <ThemeProvider themeName={themeName}>
+              <ThemeProvider themeName="light">
                 <ToastProvider>
                   <DevicePositionProvider>
                     <OverlayProvider>{children}</OverlayProvider>
