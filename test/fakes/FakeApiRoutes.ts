@@ -91,6 +91,8 @@ export function buildRoutes(records: FakeApiRecords): Record<string, FakeHandler
       };
     },
     'POST /auth/logout': ({ token }) => void records.userIdByToken.delete(token ?? ''),
+    'GET /health': () => ({ status: 'ok' }),
+
     'GET /me': getUser,
     'PATCH /me': request => updateRecord(users, getUser(request).id, request.body),
     'DELETE /me': request => void users.delete(getUser(request).id),

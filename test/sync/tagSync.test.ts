@@ -118,6 +118,16 @@ test('an edit on a device with a slow clock is later than the stored edit', asyn
   expect(api.getRequests('PATCH /tags/:id')[0].body.updatedAt).toBe('2100-01-01T00:00:00.001Z');
 });
 
+test('a change to Public gets no future time from a clock that was set forward', async () => {
+  const { api, device } = await createSignedInDevice();
+  const tagId = await device.addTag({ visibility: 'private' });
+  api.responseHeaders = { date: 'Sun, 01 Mar 2020 12:00:00 GMT' };
+
+  await device.dispatch(setTagFields([tagId], { visibility: 'public' }));
+
+  expect(api.getRequests('PATCH /tags/:id')[0].body.updatedAt).toBe('2020-03-01T12:00:02.000Z');
+});
+
 test('an edit that is made while the previous one is in flight is sent too', async () => {
   const { api, device } = await createSignedInDevice();
   const tagId = await device.addTag();

@@ -4,7 +4,12 @@ import type { UserData } from '../../store/userData';
 import { acknowledgeEdit } from '../recordEdits';
 import { mergeServerList } from '../serverRecords';
 import { findNarrowingEdit, findNextEdit } from './editOrder';
-import { buildEditBody, getCreationMetadata, PRIORITY, type SyncOperation } from './syncOperation';
+import {
+  getCreationMetadata,
+  prepareEditBody,
+  PRIORITY,
+  type SyncOperation,
+} from './syncOperation';
 
 type ListOperation = SyncOperation<ListRecord>;
 
@@ -68,7 +73,7 @@ function buildUpdate(listId: string, edit: ListRecord['edits'][number]): ListOpe
       const { data: list } = await updateList({
         ...options,
         path: { listId },
-        body: buildEditBody(edit),
+        body: await prepareEditBody(options.client, edit),
       });
       return record => acknowledgeEdit(mergeServerList(record, list), edit.editedAtMs);
     },

@@ -1,8 +1,10 @@
 import type { ApiError, ApiErrorKind } from '../../api/apiErrors';
+import type { Visibility } from '../../api/generated';
 import type { Client } from '../../api/generated/client';
 import type { SyncFailureReason } from '../../domain/syncFailure';
 import type { FileStorage } from '../../services/files';
 import type { ListRecord, TagRecord } from '../../store/records';
+import { capAtServerTime } from '../serverClock';
 
 /** Operations with a lower value are sent first. */
 export const PRIORITY = {
@@ -33,11 +35,17 @@ export interface SyncOperation<RecordT> {
   getRefusalReason?: (error: ApiError) => SyncFailureReason;
 }
 
-export function buildEditBody<Values>(edit: {
-  editedAtMs: number;
-  values: Values;
-}): Values & { updatedAt: string } {
-  return { ...edit.values, updatedAt: new Date(edit.editedAtMs).toISOString() };
+/**
+ * The server caps a future `updatedAt` on arrival, so a delayed request would win over later edits.
+ * An edit that shares a record is therefore capped before it is sent.
+ */
+export async function prepareEditBody<Values extends { visibility?: Visibility }>(
+  client: Client,
+  { editedAtMs, values }: { editedAtMs: number; values: Values },
+): Promise<Values & { updatedAt: string }> {
+  const isSharing = values.visibility !== undefined && values.visibility !== 'private';
+  const updatedAtMs = isSharing ? await capAtServerTime(client, editedAtMs) : editedAtMs;
+  return { ...values, updatedAt: new Date(updatedAtMs).toISOString() };
 }
 
 /** A creation sends the latest values, so its `updatedAt` is the time of the last edit. */

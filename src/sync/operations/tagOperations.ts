@@ -7,7 +7,12 @@ import { applyEdits, type TagRecord } from '../../store/records';
 import { acknowledgeEdit } from '../recordEdits';
 import { mergeServerTag } from '../serverRecords';
 import { findNarrowingEdit, findNextEdit } from './editOrder';
-import { buildEditBody, getCreationMetadata, PRIORITY, type SyncOperation } from './syncOperation';
+import {
+  getCreationMetadata,
+  prepareEditBody,
+  PRIORITY,
+  type SyncOperation,
+} from './syncOperation';
 
 type TagOperation = SyncOperation<TagRecord>;
 
@@ -73,7 +78,7 @@ function buildUpdate({ base }: TagRecord, edit: TagRecord['edits'][number]): Tag
       const { data: tag } = await updateTag({
         ...options,
         path: { tagId: base.id },
-        body: buildEditBody(edit),
+        body: await prepareEditBody(options.client, edit),
       });
       return record => acknowledgeEdit(mergeServerTag(record, tag), edit.editedAtMs);
     },
