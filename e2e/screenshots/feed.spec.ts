@@ -1,10 +1,8 @@
+import { CHICAGO_CENTER, MILAN_CENTER } from '../support/places';
 import { expect, test } from '../support/screenshotFixtures';
+import { SERVER_ERROR_RESPONSE } from '../support/serverError';
 
 const MID_ATLANTIC = { lat: 30, lng: -40 };
-const SERVER_ERROR = {
-  status: 500,
-  json: { code: 'server_error', message: 'Failed.', fieldErrors: {} },
-};
 
 test('feed segments', async ({ logInSeedUser, openApp, saveScreenshot }) => {
   const device = await openApp({ user: await logInSeedUser('alex') });
@@ -21,10 +19,14 @@ test('feed segments', async ({ logInSeedUser, openApp, saveScreenshot }) => {
   await page.mouse.wheel(0, 720);
   await saveScreenshot(page, 'feed-without-photo');
 
+  await device.updateSettings({ position: MILAN_CENTER });
+  await device.returnToForeground();
   await page.getByRole('radio', { name: 'Friends' }).click();
   await expect(page.getByRole('button', { name: 'Pizzeria Rossa' })).toBeVisible();
   await saveScreenshot(page, 'feed-friends');
 
+  await device.updateSettings({ position: CHICAGO_CENTER });
+  await device.returnToForeground();
   await page.getByRole('radio', { name: 'Public nearby' }).click();
   await expect(page.getByRole('button', { name: 'More options' }).first()).toBeVisible();
   await saveScreenshot(page, 'feed-nearby');
@@ -59,7 +61,7 @@ test('feed loading and error', async ({ createUser, openApp, saveScreenshot }) =
   const device = await openApp({ user: await createUser() });
   const { page } = device;
   await page.route('**/tags/feed?segment=friends*', () => {});
-  await page.route('**/tags/feed?segment=nearby*', route => route.fulfill(SERVER_ERROR));
+  await page.route('**/tags/feed?segment=nearby*', route => route.fulfill(SERVER_ERROR_RESPONSE));
   await device.openTab('Feed');
 
   await page.getByRole('radio', { name: 'Friends' }).click();
@@ -83,7 +85,7 @@ test('failed and pending tags', async ({ createUser, openApp, saveScreenshot }) 
   });
   const device = await openApp({ user });
   const { page } = device;
-  await page.route('**/tags/*-*', route => route.fulfill(SERVER_ERROR));
+  await page.route('**/tags/*-*', route => route.fulfill(SERVER_ERROR_RESPONSE));
   await device.openTab('Feed');
 
   await page.getByRole('button', { name: 'More options' }).first().click();

@@ -1,25 +1,14 @@
 import { locateResult, toggleChip } from '../support/mapScreen';
 import { expect, test } from '../support/screenshotFixtures';
+import { SERVER_ERROR_RESPONSE } from '../support/serverError';
 
 const MAP_TAGS_URL = /\/tags\?/;
-const SERVER_ERROR = { status: 500, json: { code: 'server_error', message: '', fieldErrors: {} } };
 const SAHARA_POSITION = { lat: 23.4, lng: 12.1 };
 
 test('browsing', async ({ logInSeedUser, openApp, saveScreenshot }) => {
   const device = await openApp({ user: await logInSeedUser('alex') });
   const { page } = device;
   await expect(page.getByLabel('Tags on the map')).toBeVisible();
-  await saveScreenshot(page, 'map-opening');
-
-  await toggleChip(page, 'Near me');
-  await expect(page.getByText(/tags within/)).toBeVisible();
-  await saveScreenshot(page, 'map-near');
-
-  await toggleChip(page, 'Near me');
-  await page
-    .getByRole('button', { name: /Group of \d\d/ })
-    .first()
-    .dispatchEvent('click');
   await saveScreenshot(page, 'map-pins');
 
   await page.getByRole('button', { name: 'Show list' }).click();
@@ -37,13 +26,18 @@ test('browsing', async ({ logInSeedUser, openApp, saveScreenshot }) => {
 
   await toggleChip(page, 'Popular here');
   await saveScreenshot(page, 'map-offline');
+
+  await device.updateSettings({ isOnline: true });
+  await toggleChip(page, 'Near me');
+  await expect(page.getByText(/tags within/)).toBeVisible();
+  await saveScreenshot(page, 'map-near');
 });
 
 test('loading, error and empty area', async ({ logInSeedUser, openApp, saveScreenshot }) => {
   const { page } = await openApp({ user: await logInSeedUser('alex') });
   await expect(page.getByLabel('Tags on the map')).toBeVisible();
 
-  await page.route(MAP_TAGS_URL, route => route.fulfill(SERVER_ERROR));
+  await page.route(MAP_TAGS_URL, route => route.fulfill(SERVER_ERROR_RESPONSE));
   await toggleChip(page, 'Place');
   await expect(page.getByText("Couldn't load tags")).toBeVisible();
   await saveScreenshot(page, 'map-error');

@@ -42,7 +42,7 @@ test('suggestions and results', async ({ logInSeedUser, openApp, saveScreenshot 
   await saveScreenshot(page, 'search-recent');
 });
 
-test('unknown place, loading and offline', async ({ logInSeedUser, openApp, saveScreenshot }) => {
+test('other scopes, loading and offline', async ({ logInSeedUser, openApp, saveScreenshot }) => {
   const device = await openApp({ user: await logInSeedUser('alex') });
   const { page } = device;
   await expect(page.getByLabel('Tags on the map')).toBeVisible();
@@ -50,6 +50,19 @@ test('unknown place, loading and offline', async ({ logInSeedUser, openApp, save
   await submitSearch(page, 'pizza in Qwzxvk');
   await expect(page.getByText("We couldn't find")).toBeVisible();
   await saveScreenshot(page, 'search-unknown-place');
+
+  await submitSearch(page, 'Kyoto');
+  await expect(page.getByRole('button', { name: 'Go to Kyoto' })).toBeVisible();
+  await saveScreenshot(page, 'search-place-name');
+
+  await submitSearch(page, 'ruins');
+  await page.getByRole('button', { name: 'Search everywhere' }).click();
+  await expect(page.getByText(/results? worldwide/)).toBeVisible();
+  await saveScreenshot(page, 'search-worldwide');
+
+  await submitSearch(page, 'coffee near me');
+  await expect(page.getByText(/results? near you/)).toBeVisible();
+  await saveScreenshot(page, 'search-near-me');
 
   await page.route(isTagSearchUrl, () => {});
   await submitSearch(page, 'coffee');

@@ -7,11 +7,11 @@ test("a friend's tag", async ({ logInSeedUser, openApp, saveScreenshot }) => {
   await device.openTab('Feed');
   await page.getByRole('radio', { name: 'Friends' }).click();
 
-  await page.getByRole('button', { name: 'Pizzeria Rossa' }).click();
-  await expect(page.getByRole('heading', { name: 'Pizzeria Rossa' })).toBeVisible();
+  await page.getByRole('button', { name: 'Blue Hour Terrace' }).click();
+  await expect(page.getByRole('heading', { name: 'Blue Hour Terrace' })).toBeVisible();
   await saveScreenshot(page, 'tag-detail');
 
-  await page.getByRole('button', { name: 'Photo 2 of 3' }).click();
+  await page.getByRole('button', { name: 'Photo 2 of 2' }).click();
   await saveScreenshot(page, 'tag-detail-photo-viewer');
   await page.getByRole('button', { name: 'Close' }).click();
 

@@ -1,4 +1,21 @@
+import type { Device } from '../support/Device';
 import { expect, test } from '../support/screenshotFixtures';
+import { SERVER_ERROR_RESPONSE } from '../support/serverError';
+
+async function saveAndOpenTagWithPhotos(device: Device) {
+  const { page } = device;
+  await device.openTab('Feed');
+  await page.getByRole('button', { name: 'Tag a place' }).first().click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Corner slice');
+  await page.getByRole('button', { name: 'Add photos' }).click();
+  await device.pickPhotos(page.getByRole('button', { name: 'Choose from library' }), [
+    'pizza.jpg',
+    'cafe-interior.jpg',
+  ]);
+  await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Corner slice' }).click();
+}
 
 test('a new tag', async ({ logInSeedUser, openApp, saveScreenshot }) => {
   const device = await openApp({ user: await logInSeedUser('alex') });
@@ -85,21 +102,37 @@ test('a photo upload in progress', async ({ createUser, openApp, saveScreenshot 
   const device = await openApp({ user: await createUser() });
   const { page } = device;
   await page.route('**/photos', () => {});
-  await device.openTab('Feed');
-  await page.getByRole('button', { name: 'Tag a place' }).first().click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Corner slice');
-  await page.getByRole('button', { name: 'Add photos' }).click();
-  await device.pickPhotos(page.getByRole('button', { name: 'Choose from library' }), [
-    'pizza.jpg',
-    'cafe-interior.jpg',
-  ]);
-  await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible();
-  await page.getByRole('button', { name: 'Save' }).click();
 
-  await page.getByRole('button', { name: 'Corner slice' }).click();
+  await saveAndOpenTagWithPhotos(device);
   await saveScreenshot(page, 'tag-detail-pending');
 
   await page.getByRole('button', { name: 'Edit' }).click();
   await expect(page.getByRole('progressbar', { name: 'Uploading photo 1' })).toBeVisible();
   await saveScreenshot(page, 'tag-editor-uploading');
+});
+
+test('a failed photo upload', async ({ createUser, openApp, saveScreenshot }) => {
+  const device = await openApp({ user: await createUser() });
+  const { page } = device;
+  await page.route('**/photos', route => route.fulfill(SERVER_ERROR_RESPONSE));
+  await saveAndOpenTagWithPhotos(device);
+
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await expect(page.getByRole('button', { name: 'Retry uploading photo 1' })).toBeVisible();
+  await saveScreenshot(page, 'tag-editor-upload-failed');
+});
+
+test('a failed storage write', async ({ createUser, openApp, saveScreenshot }) => {
+  const { page } = await openApp({ user: await createUser() });
+  await page.getByRole('button', { name: 'Tag a place' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Maison Aubert');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });
+
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText("Couldn't save this tag")).toBeVisible();
+  await saveScreenshot(page, 'tag-editor-storage-failed');
 });
