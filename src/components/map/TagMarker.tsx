@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../domain/geometry';
 import type { DisplayTagSummary } from '../../domain/tag';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../styles/ThemeProvider';
 import type { Theme } from '../../styles/theme';
@@ -41,13 +42,16 @@ export function TagMarker({
   const { MapMarker } = useServices();
   const theme = useTheme();
   const styles = useThemedStyles(buildStyles);
+  const isNarrow = useIsNarrowWindow();
   const [photoLoad, setPhotoLoad] = useState<PhotoLoad | null>(null);
 
   const { title, category, visitStatus, syncState } = tag;
   const photoKey = JSON.stringify(tag.thumbnail);
   const photoStatus = photoLoad?.photoKey === photoKey ? photoLoad.status : 'loading';
   const thumbnail = canShowPhoto && photoStatus !== 'failed' ? tag.thumbnail : null;
-  const diameter = getPinDiameter(thumbnail !== null, isSelected);
+  // On a small phone, an enlarged pin with its title would reach under the map's controls.
+  const isEnlarged = isSelected && !isNarrow;
+  const diameter = getPinDiameter(thumbnail !== null, isEnlarged);
   const pinSize = getPinSize(diameter);
   const bottomOffset = cluster ? getClusterDiameter(cluster.tagCount) / 2 : 0;
   const appearance = [theme.name, title, category, visitStatus, syncState, isSelected, diameter];
@@ -55,8 +59,8 @@ export function TagMarker({
   return (
     <MapMarker
       position={cluster?.position ?? tag}
-      width={isSelected ? TITLE_MAX_WIDTH : pinSize.width}
-      height={pinSize.height + bottomOffset + (isSelected ? TITLE_HEIGHT : 0)}
+      width={isEnlarged ? TITLE_MAX_WIDTH : pinSize.width}
+      height={pinSize.height + bottomOffset + (isEnlarged ? TITLE_HEIGHT : 0)}
       anchor="bottom"
       zIndex={isSelected ? MARKER_Z_INDEX.selectedPin : MARKER_Z_INDEX.pin}
       appearanceKey={[...appearance, bottomOffset, photoKey, photoStatus].join()}
@@ -64,7 +68,7 @@ export function TagMarker({
       onPress={onPress && (() => onPress(tag.id))}
     >
       <View style={styles.content}>
-        {isSelected && (
+        {isEnlarged && (
           <View style={styles.title}>
             <ThemedText
               variant="captionMedium"
@@ -98,8 +102,8 @@ export function TagMarker({
   );
 }
 
-function getPinDiameter(hasPhoto: boolean, isSelected: boolean): number {
-  if (isSelected) {
+function getPinDiameter(hasPhoto: boolean, isEnlarged: boolean): number {
+  if (isEnlarged) {
     return hasPhoto ? PIN_DIAMETERS.selectedPhoto : PIN_DIAMETERS.selectedGlyph;
   }
   return hasPhoto ? PIN_DIAMETERS.photo : PIN_DIAMETERS.glyph;

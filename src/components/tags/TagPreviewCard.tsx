@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { type TagSummaryProps, TagSummaryRow } from './TagSummaryRow';
@@ -15,8 +16,13 @@ export const TagPreviewCard = memo(function TagPreviewCardContent({
 }: TagPreviewCardProps) {
   const styles = useThemedStyles(buildPreviewCardStyles);
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <TagSummaryRow {...summaryProps} hasBadges={!isLargeText} style={[styles.card, { width }]} />
+    <TagSummaryRow
+      {...summaryProps}
+      hasBadges={!isLargeText && !isNarrow}
+      style={[styles.card, { width }]}
+    />
   );
 });
 

@@ -1,5 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { formatSaveCount, joinMetadata } from '../../domain/formatting';
+import { WIDENED_RADIUS_METERS } from '../../domain/nearMe';
 import type { DisplayTagSummary } from '../../domain/tag';
 import { useCurrentTag } from '../../hooks/useCurrentTag';
 import { useDistanceMeters } from '../../hooks/useDistanceMeters';
@@ -23,9 +24,10 @@ import {
   VISIBILITY_APPEARANCE,
   VISIT_STATUS_APPEARANCE,
 } from './tagAppearance';
+import { useSummaryThumbnailSize } from './useSummaryThumbnailSize';
 
-// The thumbnail, plus the margins and padding of a preview card.
-const WIDTH_BESIDE_LABELS = 168;
+// The sum of the horizontal margins, padding and gap of a preview card.
+const CARD_SPACING_WIDTH = 72;
 
 export interface TagSummaryAppearance {
   rank?: number;
@@ -54,11 +56,14 @@ export function TagSummaryRow({
 }: TagSummaryRowProps) {
   const styles = useThemedStyles(buildStyles);
   const isLargeText = useIsLargeText();
+  const thumbnailSize = useSummaryThumbnailSize();
   const tag = useCurrentTag(listedTag);
   const distanceMeters = useDistanceMeters(tag);
   const isSaved = useAppSelector(state => selectIsTagSaved(state, tag.id));
   const openSaveToList = useSaveToList();
   const street = variant === 'search' ? tag.address.split(',')[0] : undefined;
+  // The results in a distant town all have the same distance, which would truncate their streets.
+  const hasDistance = !street || (distanceMeters ?? 0) <= WIDENED_RADIUS_METERS;
   const hasLabelBadges =
     variant === 'search' && tag.labels.length > 0 && tag.syncState === 'synced';
 
@@ -71,7 +76,7 @@ export function TagSummaryRow({
         style={styles.row}
       >
         <View>
-          <TagThumbnail category={tag.category} size={96} source={tag.thumbnail} />
+          <TagThumbnail category={tag.category} size={thumbnailSize} source={tag.thumbnail} />
           {rank !== undefined && (
             <View style={styles.rankBadge}>
               <ThemedText color="fgOnAccent" variant="captionMedium">{`#${rank}`}</ThemedText>
@@ -87,7 +92,7 @@ export function TagSummaryRow({
             {tag.title}
           </ThemedText>
           <TagLocationCaption
-            distanceMeters={distanceMeters}
+            distanceMeters={hasDistance ? distanceMeters : null}
             locality={street || tag.city}
             tag={tag}
           />
@@ -108,7 +113,10 @@ export function TagSummaryRow({
           {hasBadges && (
             <View style={[styles.line, styles.badges]}>
               {hasLabelBadges ? (
-                <LabelBadges labels={tag.labels} reservedWidth={WIDTH_BESIDE_LABELS} />
+                <LabelBadges
+                  labels={tag.labels}
+                  reservedWidth={thumbnailSize + CARD_SPACING_WIDTH}
+                />
               ) : (
                 <StatusBadges tag={tag} />
               )}

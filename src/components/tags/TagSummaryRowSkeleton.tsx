@@ -3,12 +3,14 @@ import type { Theme } from '../../styles/theme';
 import { radii } from '../../styles/tokens';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { SkeletonBlock } from '../common/SkeletonBlock';
+import { useSummaryThumbnailSize } from './useSummaryThumbnailSize';
 
 export function TagSummaryRowSkeleton() {
   const styles = useThemedStyles(buildStyles);
+  const thumbnailSize = useSummaryThumbnailSize();
   return (
     <View style={styles.row}>
-      <SkeletonBlock height={96} radius={radii.radius16} width={96} />
+      <SkeletonBlock height={thumbnailSize} radius={radii.radius16} width={thumbnailSize} />
       <View style={styles.details}>
         <SkeletonBlock height={16} width="70%" />
         <SkeletonBlock height={12} width="85%" />

@@ -24,7 +24,7 @@ export function MapScreen({ route }: MapScreenProps) {
   const controller = useMapController(route.params?.focus);
   const [isEditingQuery, setIsEditingQuery] = useState(false);
   // The map's padding only grows. A padding change can change the results, and with them the card.
-  const [maxCardHeight, setMaxCardHeight] = useState(0);
+  const [maxBottomHeight, setMaxBottomHeight] = useState(0);
   const { results, isListVisible } = controller;
   const hasCarousel = !controller.isCarouselHidden && !controller.hasFirstTagPrompt;
   const isMapCovered = isListVisible || isEditingQuery;
@@ -42,7 +42,7 @@ export function MapScreen({ route }: MapScreenProps) {
           carouselTags={hasCarousel ? results.tags : NO_TAGS}
           selectedTagId={controller.selectedTagId}
           shadedArea={getShadedArea(results)}
-          cardHeight={maxCardHeight}
+          bottomControlsHeight={maxBottomHeight}
           onViewportChange={controller.handleViewportChange}
           onPress={controller.toggleCarousel}
           onLongPress={controller.createTagAt}
@@ -70,7 +70,9 @@ export function MapScreen({ route }: MapScreenProps) {
             ) : (
               <MapControls
                 controller={controller}
-                onCardHeightChange={height => setMaxCardHeight(Math.max(maxCardHeight, height))}
+                onBottomHeightChange={height =>
+                  setMaxBottomHeight(Math.max(maxBottomHeight, height))
+                }
               />
             )}
           </>

@@ -9,6 +9,7 @@ import { type ClusterIndex, listMarkerPoints, type Marker } from '../../../domai
 import type { Bbox, Coordinates, Viewport } from '../../../domain/geometry';
 import type { SearchArea } from '../../../domain/searchArea';
 import type { DisplayTagSummary } from '../../../domain/tag';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { ClusterSheet } from './ClusterSheet';
 import { MarkerLayer } from './MarkerLayer';
 import { ShadedArea } from './ShadedArea';
@@ -16,8 +17,7 @@ import { StatusBarScrim } from './StatusBarScrim';
 
 // The padding ignores controls that come and go, so that they do not change the viewport.
 const TOP_CONTROLS_HEIGHT = 150;
-const MODE_CONTROLS_HEIGHT = 64;
-const MIN_CARD_HEIGHT = 116;
+const MIN_BOTTOM_CONTROLS_HEIGHT = { regular: 184, narrow: 148 };
 
 interface MapCanvasProps {
   camera: MapCameraControls;
@@ -28,7 +28,7 @@ interface MapCanvasProps {
   carouselTags: readonly DisplayTagSummary[];
   selectedTagId: string | null;
   shadedArea: SearchArea | null;
-  cardHeight: number;
+  bottomControlsHeight: number;
   onViewportChange: (viewport: Viewport) => void;
   onPress: () => void;
   onLongPress: (position: Coordinates) => void;
@@ -43,14 +43,18 @@ export const MapCanvas = memo(function MapCanvasContent({
   carouselTags,
   selectedTagId,
   shadedArea,
-  cardHeight,
+  bottomControlsHeight,
   onTagPress,
   ...mapViewProps
 }: MapCanvasProps) {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
   const [coLocatedTags, setCoLocatedTags] = useState<DisplayTagSummary[] | null>(null);
   const top = insets.top + TOP_CONTROLS_HEIGHT;
-  const bottom = MODE_CONTROLS_HEIGHT + Math.max(MIN_CARD_HEIGHT, Math.round(cardHeight));
+  const bottom = Math.max(
+    MIN_BOTTOM_CONTROLS_HEIGHT[isNarrow ? 'narrow' : 'regular'],
+    Math.round(bottomControlsHeight),
+  );
   const padding = useMemo(() => ({ top, right: 8, bottom, left: 8 }), [top, bottom]);
 
   function expandCluster(cluster: Marker<DisplayTagSummary>) {

@@ -17,11 +17,11 @@ import { StatusPill } from './StatusPill';
 
 interface MapControlsProps {
   controller: MapController;
-  onCardHeightChange: (height: number) => void;
+  onBottomHeightChange: (height: number) => void;
 }
 
 /** Everything that floats over the map below the filter chips. */
-export function MapControls({ controller, onCardHeightChange }: MapControlsProps) {
+export function MapControls({ controller, onBottomHeightChange }: MapControlsProps) {
   const { results, selectedTagId, hasFirstTagPrompt, isCarouselHidden, selectTag, openTag } =
     controller;
   const { width: windowWidth } = useWindowDimensions();
@@ -36,32 +36,37 @@ export function MapControls({ controller, onCardHeightChange }: MapControlsProps
         {hasFirstTagPrompt && <LongPressHint />}
         <StatusPill controller={controller} canReportEmptyArea={!hasFirstTagPrompt} />
       </View>
-      {results.mode !== 'search' && (
-        <View style={styles.modeRow}>
-          <View style={styles.modeChips}>
-            <ModeChips controller={controller} />
+      <View
+        style={styles.bottomControls}
+        onLayout={({ nativeEvent }) => onBottomHeightChange(nativeEvent.layout.height)}
+      >
+        {results.mode !== 'search' && (
+          <View style={styles.modeRow}>
+            <View style={styles.modeChips}>
+              <ModeChips controller={controller} />
+            </View>
+            <CreateTagButton onPress={controller.createTag} />
           </View>
-          <CreateTagButton onPress={controller.createTag} />
-        </View>
-      )}
-      {results.mode === 'search' && hasTags && <MapPill {...buildResultsHeading(results)} />}
-      <View onLayout={({ nativeEvent }) => onCardHeightChange(nativeEvent.layout.height)}>
-        <View style={styles.singleCard}>
-          {notice && <NoticeCard {...notice} />}
-          {hasSkeleton && <TagPreviewCardSkeleton width={windowWidth - 2 * spacing.space16} />}
-        </View>
-        {hasTags && !notice && !isCarouselHidden && (
-          <Animated.View entering={FadeInDown.duration(durations.durationMedium)}>
-            <TagCarousel
-              tags={results.tags}
-              getAppearance={index => getResultAppearance(results, index)}
-              onEndReached={results.loadMore}
-              selectedTagId={selectedTagId}
-              onSelect={({ id, lat, lng }) => selectTag({ tagId: id, position: { lat, lng } })}
-              onTagPress={openTag}
-            />
-          </Animated.View>
         )}
+        {results.mode === 'search' && hasTags && <MapPill {...buildResultsHeading(results)} />}
+        <View>
+          <View style={styles.singleCard}>
+            {notice && <NoticeCard {...notice} />}
+            {hasSkeleton && <TagPreviewCardSkeleton width={windowWidth - 2 * spacing.space16} />}
+          </View>
+          {hasTags && !notice && !isCarouselHidden && (
+            <Animated.View entering={FadeInDown.duration(durations.durationMedium)}>
+              <TagCarousel
+                tags={results.tags}
+                getAppearance={index => getResultAppearance(results, index)}
+                onEndReached={results.loadMore}
+                selectedTagId={selectedTagId}
+                onSelect={({ id, lat, lng }) => selectTag({ tagId: id, position: { lat, lng } })}
+                onTagPress={openTag}
+              />
+            </Animated.View>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -76,6 +81,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   openArea: { flex: 1, pointerEvents: 'box-none' },
+  bottomControls: { gap: spacing.space12, pointerEvents: 'box-none' },
   modeRow: {
     alignItems: 'flex-end',
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { TextButton } from '../../../components/common/TextButton';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { buildPreviewCardStyles } from '../../../components/tags/TagPreviewCard';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { spacing } from '../../../styles/tokens';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 import type { Notice } from '../resultsNotice';
@@ -11,11 +12,16 @@ import type { Notice } from '../resultsNotice';
 export function NoticeCard({ icon, hue, title, message, action, secondaryAction }: Notice) {
   const cardStyles = useThemedStyles(buildPreviewCardStyles);
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View style={[cardStyles.card, styles.card]}>
-      {!isLargeText && <IconTile icon={icon} hue={hue} size={64} />}
+    <View style={[cardStyles.card, styles.card, isNarrow && styles.narrowCard]}>
+      {!isLargeText && <IconTile icon={icon} hue={hue} size={isNarrow ? 40 : 64} />}
       <View style={styles.details}>
-        <ThemedText role="heading" variant="headingMedium" numberOfLines={3}>
+        <ThemedText
+          role="heading"
+          variant={isNarrow ? 'headingSmall' : 'headingMedium'}
+          numberOfLines={3}
+        >
           {title}
         </ThemedText>
         {message !== undefined && (
@@ -41,6 +47,7 @@ const styles = StyleSheet.create({
     gap: spacing.space12,
     padding: spacing.space16,
   },
+  narrowCard: { padding: spacing.space12 },
   details: { flex: 1, gap: 2 },
   actions: {
     columnGap: spacing.space16,

@@ -53,7 +53,7 @@ const buildStyles = ({ colors }: Theme) =>
     pressedPhoto: { opacity: 0.9 },
     // The shadow of an off-screen view keeps the light status bar legible over a bright photo.
     statusBarShadow: {
-      boxShadow: `0 24px 56px ${colors.bgScrim}`,
+      boxShadow: `0 44px 56px ${colors.bgScrim}`,
       height: 80,
       left: -60,
       position: 'absolute',
