@@ -32,7 +32,12 @@ export function MapScreen({ route }: MapScreenProps) {
   return (
     <View style={styles.screen}>
       {/* The map stays mounted under the list and the suggestions, so that it keeps its camera. */}
-      <View style={StyleSheet.absoluteFill} aria-hidden={isMapCovered}>
+      <View
+        style={StyleSheet.absoluteFill}
+        aria-hidden={isMapCovered}
+        // A change of aria-hidden would otherwise reparent the native map, which Android rebuilds.
+        collapsable={false}
+      >
         <MapCanvas
           camera={controller.camera}
           initialBbox={controller.initialBbox}

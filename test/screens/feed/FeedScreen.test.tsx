@@ -7,8 +7,6 @@ import { MILAN_CENTER } from '../../fakes/places';
 import { pressControl } from '../../support/pressControl';
 import { flushPromises, renderApp } from '../../support/renderApp';
 
-jest.useFakeTimers();
-
 function buildFeedPage(title: string, nextCursor: string | null = null) {
   return { results: [buildTag({ title, visibility: 'public' })], nextCursor };
 }

@@ -16,8 +16,6 @@ import {
   toggleChip,
 } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 const FIRST_TAG_PROMPT = 'Long-press anywhere to tag your first place';
 const RIVERWALK = { title: 'Riverwalk', ...CHICAGO_CENTER };
 const TRATTORIA = {

@@ -14,8 +14,6 @@ import {
   toggleChip,
 } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 const NEAR_RADIUS = formatDistance(5_000);
 const WIDENED_RADIUS = formatDistance(25_000);
 

@@ -5,8 +5,6 @@ import { MILAN_AREA, MILAN_CENTER } from '../../fakes/places';
 import { pressControl } from '../../support/pressControl';
 import { buildTagPage, renderMap, setOnline, toggleChip } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 const POPULAR_PAGE = buildTagPage([
   buildTag({ title: 'The Bean' }),
   buildTag({ title: 'Navy Pier' }),

@@ -9,8 +9,6 @@ import { pressControl } from '../../support/pressControl';
 import { flushPromises } from '../../support/renderApp';
 import { buildOffsetPosition, renderMap, typeQuery } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 async function renderInstrumentedMap() {
   const services = createFakeServices({
     CachedImage: jest.fn(FakeCachedImage),

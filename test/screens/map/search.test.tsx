@@ -17,8 +17,6 @@ import {
   toggleChip,
 } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 const PIZZERIA = buildTag({ title: 'Pizzeria Rossa', ...MILAN_CENTER });
 const PUB = buildTag({ title: 'Hole in the Wall', ...CHICAGO_CENTER });
 

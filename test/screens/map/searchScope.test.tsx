@@ -6,8 +6,6 @@ import { CHICAGO_AREA, MILAN_AREA, MILAN_CENTER } from '../../fakes/places';
 import { pressControl } from '../../support/pressControl';
 import { renderMap, renderMapWithMatch, submitQuery, toggleChip } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 describe('a query that is a place name', () => {
   test('offers that place when no tag matches', async () => {
     await renderMap();

@@ -16,8 +16,6 @@ import {
   toggleChip,
 } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 describe('an own change that has not synced', () => {
   test('adds a new tag to the search results', async () => {
     const { services } = await renderMap();

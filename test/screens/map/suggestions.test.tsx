@@ -6,8 +6,6 @@ import { pressControl } from '../../support/pressControl';
 import { flushPromises } from '../../support/renderApp';
 import { getSearchField, renderMap, setOnline, submitQuery, typeQuery } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 test('an example query can be submitted before the first search', async () => {
   await renderMap();
   typeQuery('');

@@ -5,8 +5,6 @@ import { CHICAGO_AREA, CHICAGO_CENTER, MILAN_AREA } from '../../fakes/places';
 import { pressControl } from '../../support/pressControl';
 import { buildOffsetPosition, renderMap, saveNewTag, toggleChip } from './mapTestSupport';
 
-jest.useFakeTimers();
-
 const RIVERWALK = { title: 'Riverwalk', ...CHICAGO_CENTER };
 
 test('a long press tags that point', async () => {

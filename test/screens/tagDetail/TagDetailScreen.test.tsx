@@ -6,8 +6,6 @@ import { MILAN_CENTER } from '../../fakes/places';
 import { pressControl } from '../../support/pressControl';
 import { flushPromises, renderApp } from '../../support/renderApp';
 
-jest.useFakeTimers();
-
 async function openTagLink(services: FakeServices, tagId: string) {
   act(() => services.links.receiveUrl(`pinfolio://share/tags/${tagId}`));
   await flushPromises();

@@ -8,8 +8,6 @@ import {
   openNewTagEditor,
 } from './editorHelpers';
 
-jest.useFakeTimers();
-
 test('closing without changes asks nothing', async () => {
   await openExistingTagEditor();
 

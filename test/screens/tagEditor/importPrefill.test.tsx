@@ -5,8 +5,6 @@ import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
 import { listServerTags } from './editorHelpers';
 
-jest.useFakeTimers();
-
 async function openImportedPlaceEditor() {
   const services = createFakeServices();
   const user = services.api.addUser();

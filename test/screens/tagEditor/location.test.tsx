@@ -12,8 +12,6 @@ import {
   openNewTagEditor,
 } from './editorHelpers';
 
-jest.useFakeTimers();
-
 const DEGREES_PER_20_METERS = 0.00018;
 
 test('the location button moves the pin and fills in the address', async () => {

@@ -11,8 +11,6 @@ import {
   openNewTagEditor,
 } from './editorHelpers';
 
-jest.useFakeTimers();
-
 test('the strip holds at most five photos', async () => {
   const { services } = await openExistingTagEditor({ photos: [buildPhoto()] });
   services.photoPicker.photos = Array.from({ length: 7 }, () => buildTemporaryPhoto());

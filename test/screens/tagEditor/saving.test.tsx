@@ -10,8 +10,6 @@ import {
   openNewTagEditor,
 } from './editorHelpers';
 
-jest.useFakeTimers();
-
 test('Save creates a tag from the fields', async () => {
   const { services } = await openNewTagEditor();
   await fillField('Title', 'Maison Aubert');

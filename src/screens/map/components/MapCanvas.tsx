@@ -2,6 +2,7 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DevicePositionMarker } from '../../../components/map/DevicePositionMarker';
+import { StatusBarScrim } from '../../../components/map/StatusBarScrim';
 import { ThemedMapView } from '../../../components/map/ThemedMapView';
 import type { MapCameraControls } from '../../../components/map/useMapCamera';
 import { buildExpansionBbox } from '../../../domain/camera';
@@ -13,7 +14,6 @@ import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { ClusterSheet } from './ClusterSheet';
 import { MarkerLayer } from './MarkerLayer';
 import { ShadedArea } from './ShadedArea';
-import { StatusBarScrim } from './StatusBarScrim';
 
 // The padding ignores controls that come and go, so that they do not change the viewport.
 const TOP_CONTROLS_HEIGHT = 150;

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
+import { FADE_IN } from '../../../components/common/fadeTransitions';
 import { MapPill } from '../../../components/map/MapPill';
 import { TagCarousel } from '../../../components/map/TagCarousel';
 import { TagPreviewCardSkeleton } from '../../../components/tags/TagPreviewCardSkeleton';
@@ -15,6 +16,8 @@ import { ModeChips } from './ModeChips';
 import { NoticeCard } from './NoticeCard';
 import { StatusPill } from './StatusPill';
 
+const SLIDE_IN = FadeInDown.duration(durations.durationMedium);
+
 interface MapControlsProps {
   controller: MapController;
   onBottomHeightChange: (height: number) => void;
@@ -25,6 +28,7 @@ export function MapControls({ controller, onBottomHeightChange }: MapControlsPro
   const { results, selectedTagId, hasFirstTagPrompt, isCarouselHidden, selectTag, openTag } =
     controller;
   const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const notice = useResultsNotice(controller);
   useAnnouncement(notice?.title);
   const hasTags = results.tags.length > 0;
@@ -55,7 +59,7 @@ export function MapControls({ controller, onBottomHeightChange }: MapControlsPro
             {hasSkeleton && <TagPreviewCardSkeleton width={windowWidth - 2 * spacing.space16} />}
           </View>
           {hasTags && !notice && !isCarouselHidden && (
-            <Animated.View entering={FadeInDown.duration(durations.durationMedium)}>
+            <Animated.View entering={isMotionReduced ? FADE_IN : SLIDE_IN}>
               <TagCarousel
                 tags={results.tags}
                 getAppearance={index => getResultAppearance(results, index)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { CircleIconButton } from '../../../components/common/CircleIconButton';
@@ -6,10 +7,10 @@ import { getGeocoderBias } from '../../../domain/camera';
 import type { SearchArea } from '../../../domain/searchArea';
 import { MAX_QUERY_LENGTH, parseSearchQuery } from '../../../domain/searchQuery';
 import type { DisplayTagSummary } from '../../../domain/tag';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { addRecentQuery } from '../../../store/browsingHistory';
 import { useAppDispatch } from '../../../store/hooks';
 import { spacing } from '../../../styles/tokens';
-import { useAndroidBack } from '../hooks/useAndroidBack';
 import type { MapController } from '../hooks/useMapController';
 import { QuerySuggestions } from './QuerySuggestions';
 import { RecentQueries } from './RecentQueries';
@@ -24,6 +25,7 @@ interface SearchBarProps {
 export function SearchBar({ controller, isEditing, onEditingChange }: SearchBarProps) {
   const { mode, viewport, isListVisible, resetMode } = controller;
   const dispatch = useAppDispatch();
+  const isScreenFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
   const [draftText, setDraftText] = useState('');
   const draftQuery = parseSearchQuery(draftText);
@@ -73,7 +75,7 @@ export function SearchBar({ controller, isEditing, onEditingChange }: SearchBarP
     controller.showTag({ tagId: tag.id, position: tag });
   }
 
-  useAndroidBack(isEditing, stopEditing);
+  useAndroidBack(isScreenFocused && isEditing, stopEditing);
   const goBack = isEditing ? stopEditing : resetMode;
 
   return (

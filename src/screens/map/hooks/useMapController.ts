@@ -1,12 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { type MapCameraControls, useMapCamera } from '../../../components/map/useMapCamera';
 import { buildCircleBbox, isInsideBbox } from '../../../domain/geometry';
 import type { SearchArea } from '../../../domain/searchArea';
 import { NO_FILTERS, type TagFilters } from '../../../domain/tagFilters';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsFirstPullPending } from '../../../store/queueSelectors';
 import { selectHasOwnTags } from '../../../store/tagSelectors';
-import { useAndroidBack } from './useAndroidBack';
 import { type MapModeControls, useMapMode } from './useMapMode';
 import { type MapContent, useMapResults } from './useMapResults';
 import { useOpeningCamera } from './useOpeningCamera';
@@ -35,6 +36,7 @@ export interface MapController extends ViewportState, MapModeControls, MapConten
 
 /** Holds the state of the Map screen, and the actions that change several parts of it at once. */
 export function useMapController(routeFocus: TagFocus | undefined): MapController {
+  const isFocused = useIsFocused();
   const camera = useMapCamera();
   const viewportState = useViewport();
   const { viewport } = viewportState;
@@ -107,7 +109,7 @@ export function useMapController(routeFocus: TagFocus | undefined): MapControlle
     }
   }, [mode, setSelectedTagId]);
 
-  useAndroidBack(mode.type !== 'browse' || isListVisible, () =>
+  useAndroidBack(isFocused && (mode.type !== 'browse' || isListVisible), () =>
     mode.type === 'browse' ? setIsListVisible(false) : resetMode(),
   );
   usePositionUpdates();

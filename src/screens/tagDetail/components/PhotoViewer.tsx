@@ -1,13 +1,15 @@
-import { StatusBar, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CircleIconButton } from '../../../components/common/CircleIconButton';
 import { Overlay } from '../../../components/common/Overlay';
 import { PhotoImage } from '../../../components/common/PhotoImage';
+import { FADE_IN, FADE_OUT } from '../../../components/common/fadeTransitions';
 import type { DisplayPhoto } from '../../../domain/photo';
+import { useServices } from '../../../services/ServicesContext';
 import { ThemeProvider } from '../../../styles/ThemeProvider';
 import type { Theme } from '../../../styles/theme';
-import { durations, spacing } from '../../../styles/tokens';
+import { spacing } from '../../../styles/tokens';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 import { PhotoPager } from './PhotoPager';
 import { PinchZoomView } from './PinchZoomView';
@@ -19,6 +21,7 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
+  const { StatusBar } = useServices();
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
@@ -26,11 +29,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   return (
     <Overlay onClose={onClose}>
       <StatusBar barStyle="light-content" />
-      <Animated.View
-        entering={FadeIn.duration(durations.durationMedium)}
-        exiting={FadeOut.duration(durations.durationShort)}
-        style={styles.viewer}
-      >
+      <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={styles.viewer}>
         <PhotoPager
           counterOffset={insets.bottom + spacing.space16}
           height={height}

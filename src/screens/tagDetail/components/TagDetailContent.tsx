@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DisplayTag } from '../../../domain/tag';
+import { useServices } from '../../../services/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentUserId } from '../../../store/profileSelectors';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
@@ -21,6 +22,7 @@ interface TagDetailContentProps {
 }
 
 export function TagDetailContent({ tag }: TagDetailContentProps) {
+  const { StatusBar } = useServices();
   const styles = useThemedStyles(buildDetailStyles);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();

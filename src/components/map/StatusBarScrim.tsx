@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Theme } from '../../../styles/theme';
-import { useThemedStyles } from '../../../styles/useThemedStyles';
+import type { Theme } from '../../styles/theme';
+import { useThemedStyles } from '../../styles/useThemedStyles';
 
 /** Fades the map behind the status bar, so that pins do not obscure the clock. */
 export function StatusBarScrim() {
