@@ -1,3 +1,5 @@
+import { isTaxonomyTerm } from './taxonomy';
+
 export const MAX_QUERY_LENGTH = 200;
 
 export type SearchQuery = {
@@ -5,6 +7,11 @@ export type SearchQuery = {
   text: string;
   keyword: string;
 } & ({ scope: 'viewport' | 'device' } | { scope: 'place'; placeName: string });
+
+interface PlaceGuess {
+  keyword: string;
+  placeName: string;
+}
 
 // The first group is greedy, so the query splits at the last separator.
 const PLACE_QUERY_PATTERN = /^(.+) (in|near) (.+)$/i;
@@ -26,5 +33,19 @@ export function getGeocoderText(query: SearchQuery): string {
   if (query.scope === 'place') {
     return query.placeName;
   }
-  return query.scope === 'viewport' ? query.text : '';
+  return query.scope === 'viewport' ? query.text.replace(/^(in|near) /i, '') : '';
+}
+
+/**
+ * Splits a query without a separator, such as "pizza New York", after a leading taxonomy term, or
+ * else before its last word. Returns null when the remainder is unlikely to be a place.
+ */
+export function guessPlacePart({ scope, text }: SearchQuery): PlaceGuess | null {
+  const words = text.split(/[ ,]+/).filter(Boolean);
+  const splitIndex = isTaxonomyTerm(words[0] ?? '') ? 1 : words.length - 1;
+  const placeName = words.slice(splitIndex).join(' ');
+  if (scope !== 'viewport' || words.length < 2 || isTaxonomyTerm(placeName)) {
+    return null;
+  }
+  return { keyword: words.slice(0, splitIndex).join(' '), placeName };
 }

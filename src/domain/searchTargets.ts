@@ -1,7 +1,7 @@
 import { type Bbox, buildCircleBbox, type Coordinates, isInsideBbox } from './geometry';
 import { NEAR_RADIUS_METERS, WIDENED_RADIUS_METERS } from './nearMe';
 import type { SearchArea } from './searchArea';
-import type { SearchQuery } from './searchQuery';
+import { guessPlacePart, type SearchQuery } from './searchQuery';
 import type { DisplayTagSummary } from './tag';
 import { buildTagTextIndex, findMatchingTags } from './tagMatching';
 
@@ -12,7 +12,7 @@ export type SearchTarget = { keyword: string; bbox: Bbox } & (
 
 interface SearchContext {
   viewportBbox: Bbox;
-  /** The geocoder's best match for the place part of the query. */
+  /** The geocoder's best match for the explicit or guessed place part of the query. */
   area?: SearchArea;
   devicePosition?: Coordinates;
   isWorldwide?: boolean;
@@ -23,9 +23,10 @@ interface SearchContext {
  * always one of them, because a title can contain a separator: "Hole in the Wall".
  */
 export function listSearchTargets(
-  { text, keyword, scope }: SearchQuery,
+  query: SearchQuery,
   { viewportBbox, area, devicePosition, isWorldwide }: SearchContext,
 ): SearchTarget[] {
+  const { text, keyword, scope } = query;
   if (isWorldwide) {
     return [{ scope: 'world', keyword: text, bbox: [-180, -90, 180, 90] }];
   }
@@ -41,6 +42,10 @@ export function listSearchTargets(
     const placeTarget: SearchTarget = { scope, keyword, bbox: area.bbox, area };
     // The geocoder completes "breakfast in bed" to Bedford, which the user may not have meant.
     return area.isExactMatch ? [placeTarget, viewportTarget] : [viewportTarget, placeTarget];
+  }
+  const guess = guessPlacePart(query);
+  if (guess && area?.isExactMatch) {
+    return [viewportTarget, { scope: 'place', keyword: guess.keyword, bbox: area.bbox, area }];
   }
   return [viewportTarget];
 }

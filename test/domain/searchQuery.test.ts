@@ -1,4 +1,4 @@
-import { parseSearchQuery } from '../../src/domain/searchQuery';
+import { getGeocoderText, guessPlacePart, parseSearchQuery } from '../../src/domain/searchQuery';
 
 describe('parseSearchQuery', () => {
   test.each([
@@ -24,4 +24,22 @@ describe('parseSearchQuery', () => {
       keyword: 'coffee',
     });
   });
+});
+
+describe('guessPlacePart', () => {
+  test.each([
+    ['pizza New York', 'pizza', 'New York'],
+    ['Café, Paris', 'Café', 'Paris'],
+    ['pastel de nata Lisbon', 'pastel de nata', 'Lisbon'],
+  ])('splits "%s" into "%s" and "%s"', (input, keyword, placeName) => {
+    expect(guessPlacePart(parseSearchQuery(input))).toEqual({ keyword, placeName });
+  });
+
+  test.each(['pizza', 'wine bar', 'coffee near me', ','])('does not split "%s"', input => {
+    expect(guessPlacePart(parseSearchQuery(input))).toBeNull();
+  });
+});
+
+test('a leading separator is not part of the geocoder text', () => {
+  expect(getGeocoderText(parseSearchQuery('in Milan'))).toBe('Milan');
 });

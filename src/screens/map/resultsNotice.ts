@@ -42,6 +42,17 @@ function buildEmptySearchNotice(
       action: { label: 'Search this area', onPress: () => submitSearch(keyword) },
     };
   }
+  const title = `No results for “${target?.keyword ?? keyword}”`;
+  if (target?.scope === 'place') {
+    const { area } = target;
+    return {
+      icon: 'magnify-close',
+      title,
+      // The full label shows which of several places with that name the map has moved to.
+      message: `Nothing matches in ${area.label}.`,
+      action: { label: `Explore ${getAreaName(area)}`, onPress: () => showArea(area) },
+    };
+  }
   const actions: NoticeAction[] = [];
   if (namedArea) {
     actions.push({ label: `Go to ${getAreaName(namedArea)}`, onPress: () => showArea(namedArea) });
@@ -51,7 +62,7 @@ function buildEmptySearchNotice(
   }
   return {
     icon: 'magnify-close',
-    title: `No results for “${target?.keyword ?? keyword}”`,
+    title,
     message: `Nothing matches ${describeSearchScope(target)}.`,
     action: actions[0],
     secondaryAction: actions[1],

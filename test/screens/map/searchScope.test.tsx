@@ -58,6 +58,40 @@ test('a completed place without results does not move the camera', async () => {
   expect(getMapViewport()).toEqual(initialViewport);
 });
 
+test('a query without a separator finds its keyword in the place that ends it', async () => {
+  await renderMapWithMatch('pizza', MILAN_AREA.bbox, buildTag(MILAN_CENTER));
+
+  await submitQuery('pizza milan');
+
+  expect(await screen.findByText('1 result in Milan')).toBeOnTheScreen();
+});
+
+test('a place name of two words is not split', async () => {
+  const services = await renderMapWithMatch('New', MILAN_AREA.bbox, buildTag(MILAN_CENTER));
+  services.geocoder.areas.push({ ...CHICAGO_AREA, label: 'New Milan, United States' });
+
+  await submitQuery('New Milan');
+
+  expect(await screen.findByText('No results for “New Milan”')).toBeOnTheScreen();
+});
+
+test('"near me" without a keyword turns Near me on', async () => {
+  await renderMap();
+
+  await submitQuery('near me');
+
+  expect(await screen.findByRole('checkbox', { name: 'Near me' })).toBeChecked();
+});
+
+test("a place without results offers all of that place's tags", async () => {
+  await renderMap([{ title: 'Duomo', ...MILAN_CENTER }]);
+  await submitQuery('things to do in Milan');
+
+  await pressControl('Explore Milan');
+
+  expect(await screen.findByLabelText(/Duomo, pin/)).toBeOnTheScreen();
+});
+
 describe('"Search everywhere"', () => {
   async function searchEverywhere() {
     const pizzeria = buildTag({ ...MILAN_CENTER, address: 'Via Solferino 12', city: 'Milan' });

@@ -21,6 +21,9 @@ export type MapMode =
   | { type: 'popular' }
   | SearchMode;
 
+/** A mode that starts once the device position is known. */
+type PendingMode = { type: 'near' } | SearchMode;
+
 export interface MapModeControls {
   mode: MapMode;
   positionRequest: PositionRequest;
@@ -36,9 +39,9 @@ const BROWSE_MODE: MapMode = { type: 'browse' };
 
 export function useMapMode(viewport: Viewport): MapModeControls {
   const [mode, setMode] = useState<MapMode>(BROWSE_MODE);
-  const pendingSearchRef = useRef<SearchMode | null>(null);
+  const pendingModeRef = useRef<PendingMode>({ type: 'near' });
   const positionRequest = usePositionRequest(devicePosition =>
-    setMode({ ...(pendingSearchRef.current ?? { type: 'near' }), devicePosition }),
+    setMode({ ...pendingModeRef.current, devicePosition }),
   );
   const { requestPosition, cancelRequest } = positionRequest;
 
@@ -51,12 +54,16 @@ export function useMapMode(viewport: Viewport): MapModeControls {
   );
   const resetMode = useCallback(() => enterMode(BROWSE_MODE), [enterMode]);
 
+  function enterModeAtDevice(pendingMode: PendingMode) {
+    pendingModeRef.current = pendingMode;
+    requestPosition();
+  }
+
   function toggleNear() {
     if (mode.type === 'near') {
       resetMode();
     } else {
-      pendingSearchRef.current = null;
-      requestPosition();
+      enterModeAtDevice({ type: 'near' });
     }
   }
 
@@ -71,9 +78,10 @@ export function useMapMode(viewport: Viewport): MapModeControls {
       viewport,
       chosenArea,
     };
-    if (search.query.scope === 'device') {
-      pendingSearchRef.current = search;
-      requestPosition();
+    if (search.query.text.toLowerCase() === 'near me') {
+      enterModeAtDevice({ type: 'near' });
+    } else if (search.query.scope === 'device') {
+      enterModeAtDevice(search);
     } else {
       enterMode(search);
     }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { getGeocoderBias } from '../../../domain/camera';
 import type { SearchArea } from '../../../domain/searchArea';
-import { getGeocoderText } from '../../../domain/searchQuery';
+import { getGeocoderText, guessPlacePart } from '../../../domain/searchQuery';
 import { listSearchTargets, type SearchTarget } from '../../../domain/searchTargets';
 import { isTaxonomyTerm } from '../../../domain/taxonomy';
 import { type PlaceSearch, usePlaceSearch } from '../../../hooks/usePlaceSearch';
@@ -15,16 +15,40 @@ interface SearchTargets {
   namedArea?: SearchArea;
 }
 
+function getBestPlace({ status, places }: PlaceSearch): SearchArea | undefined {
+  return status === 'ready' ? places[0] : undefined;
+}
+
+function getPlaceName({ query, chosenArea, isWorldwide }: SearchMode): string {
+  if (chosenArea || isWorldwide) {
+    return '';
+  }
+  return query.scope === 'place' ? query.placeName : (guessPlacePart(query)?.placeName ?? '');
+}
+
+/** Returns the whole query if it can name a place. "bar" does not, although a town has that name. */
+function getWholeName({ query }: SearchMode): string {
+  return query.scope === 'viewport' && !isTaxonomyTerm(query.text) ? getGeocoderText(query) : '';
+}
+
 /** Geocodes the query of `search`, and returns its interpretations. */
 export function useSearchTargets(search: SearchMode | null): SearchTargets {
-  const geocoderText = search && !search.chosenArea ? getGeocoderText(search.query) : '';
-  const placeSearch = usePlaceSearch(geocoderText, search && getGeocoderBias(search.viewport));
-  const area = placeSearch.status === 'ready' ? placeSearch.places[0] : search?.chosenArea;
-  const hasPlacePart = search?.query.scope === 'place' && !search.isWorldwide;
-  const isAreaPending = hasPlacePart && !area && placeSearch.status !== 'ready';
+  const bias = search && getGeocoderBias(search.viewport);
+  const placeName = search ? getPlaceName(search) : '';
+  const placeSearch = usePlaceSearch(placeName, bias);
+  const wholeNameSearch = usePlaceSearch(search ? getWholeName(search) : '', bias);
+  const wholeNameArea = getBestPlace(wholeNameSearch);
+  const namedArea = wholeNameArea?.isExactMatch ? wholeNameArea : undefined;
+
+  // "New York" is a place, not a search for "New" in York.
+  const area = namedArea ? undefined : (search?.chosenArea ?? getBestPlace(placeSearch));
+  const isPlaceMissing = search?.query.scope === 'place' && placeName !== '' && !area;
+  const isGeocoding = placeSearch.status === 'loading' || wholeNameSearch.status === 'loading';
+  const isPending =
+    (placeName !== '' && isGeocoding) || (isPlaceMissing && placeSearch.status === 'offline');
 
   const targets = useMemo(() => {
-    if (search === null || isAreaPending) {
+    if (search === null || isPending) {
       return [];
     }
     const { query, viewport, devicePosition, isWorldwide } = search;
@@ -34,16 +58,12 @@ export function useSearchTargets(search: SearchMode | null): SearchTargets {
       devicePosition,
       isWorldwide,
     });
-  }, [search, isAreaPending, area]);
+  }, [search, isPending, area]);
 
-  if (isAreaPending) {
-    return { targets, pendingPlaceSearch: placeSearch };
-  }
-  if (hasPlacePart) {
-    return { targets, unknownPlaceName: area ? undefined : geocoderText };
-  }
-  // "bar" and "sandwich" are also the names of towns.
-  const isPlaceName =
-    search?.query.scope === 'viewport' && area?.isExactMatch && !isTaxonomyTerm(geocoderText);
-  return { targets, namedArea: isPlaceName ? area : undefined };
+  return {
+    targets,
+    pendingPlaceSearch: isPending ? placeSearch : undefined,
+    unknownPlaceName: isPlaceMissing ? placeName : undefined,
+    namedArea,
+  };
 }
