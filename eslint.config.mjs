@@ -98,14 +98,19 @@ export default defineConfig(
         'error',
         {
           patterns: devicePackages,
-          paths: [{ name: 'react-native', importNames: ['Alert', 'AppState', 'Linking', 'Share'] }],
+          paths: [
+            {
+              name: 'react-native',
+              importNames: ['Alert', 'AppState', 'Linking', 'Share', 'StatusBar'],
+            },
+          ],
         },
       ],
     },
   },
   {
     files: ['test/**/*.js'],
-    languageOptions: { globals: { afterAll: 'readonly', jest: 'readonly' } },
+    languageOptions: { globals: { jest: 'readonly' } },
   },
   // Playwright reads a fixture's dependencies from its object pattern, which can be empty.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },

@@ -4,7 +4,7 @@ import type { StatusBarProps } from '../../../src/services/system';
 const stylesInMountOrder = new Map<string, StatusBarProps['barStyle']>();
 
 function applyNewestStyle() {
-  document.documentElement.dataset.statusBar = [...stylesInMountOrder.values()].at(-1);
+  document.documentElement.dataset.statusBar = [...stylesInMountOrder.values()].at(-1) ?? 'default';
 }
 
 /** Sets the color of the status bar that SystemBars draws. */

@@ -12,6 +12,7 @@ import {
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { syncNow } from '../../sync/runSync';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { StatusBanner } from '../common/StatusBanner';
 
 interface SyncStatusBannerProps {
@@ -30,13 +31,7 @@ export function SyncStatusBanner({ style }: SyncStatusBannerProps) {
     return null;
   }
   return (
-    <StatusBanner
-      hue="neutral"
-      icon="cloud-off-outline"
-      message="Changes will sync when you reconnect."
-      style={[styles.banner, style]}
-      title="You're offline"
-    />
+    <OfflineBanner message="Changes will sync when you reconnect." style={[styles.banner, style]} />
   );
 }
 
