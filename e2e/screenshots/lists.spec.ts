@@ -31,6 +31,10 @@ test('no lists, then a new one offline', async ({ createUser, openApp, saveScree
   await page
     .getByRole('textbox', { name: 'Name' })
     .fill('Bakeries to try before the end of the summer');
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+  await saveScreenshot(page, 'lists-new-discard');
+
+  await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.getByRole('button', { name: 'Create list' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await saveScreenshot(page, 'lists-offline');

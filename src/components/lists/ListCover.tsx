@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { PhotoSource } from '../../domain/photo';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { Icon } from '../common/Icon';
@@ -17,9 +18,10 @@ interface ListCoverProps {
 
 export function ListCover({ source, size }: ListCoverProps) {
   const styles = useThemedStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   const frameStyle =
     size === undefined
-      ? styles.fullWidthFrame
+      ? [styles.fullWidthFrame, isLargeText && styles.singleColumnFrame]
       : [styles.squareFrame, { height: size, width: size }];
 
   const placeholder = (
@@ -46,6 +48,7 @@ const buildStyles = ({ colors, radii }: Theme) =>
       borderRadius: radii.radius20,
       width: '100%',
     },
+    singleColumnFrame: { aspectRatio: 2 },
     squareFrame: { borderRadius: radii.radius16 },
     placeholder: {
       alignItems: 'center',

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getFailureMessage } from '../../api/failureMessages';
 import { useCreateReportMutation } from '../../api/moderationApi';
 import {
@@ -8,6 +8,7 @@ import {
   type ReportFormValues,
   type ReportTarget,
 } from '../../domain/reportForm';
+import { spacing } from '../../styles/tokens';
 import { FieldError } from '../common/FieldError';
 import { FormTextField } from '../common/FormTextField';
 import type { IconName } from '../common/Icon';
@@ -55,7 +56,7 @@ export function ReportSheet({ target: { targetId, targetType }, onClose }: Repor
       onClose={onClose}
       title="Why are you reporting this?"
     >
-      <View aria-label="Reason" role="radiogroup">
+      <View aria-label="Reason" role="radiogroup" style={styles.reasons}>
         {REASON_OPTIONS.map(({ reason, title, icon }) => (
           <OptionRow
             icon={icon}
@@ -81,3 +82,5 @@ export function ReportSheet({ target: { targetId, targetType }, onClose }: Repor
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ reasons: { gap: spacing.space8 } });

@@ -12,6 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import { MetadataBadge } from '../common/MetadataBadge';
 import { TextButton } from '../common/TextButton';
 import { useToast } from '../common/ToastProvider';
+import { toApiError } from '../../api/apiErrors';
 
 interface FriendshipButtonsProps {
   user: UserSummary;
@@ -35,7 +36,9 @@ export function FriendshipButtons({
 
   async function reportFailure(mutation: Promise<{ error?: unknown }>, message: string) {
     const { error } = await mutation;
-    if (error) {
+    if (toApiError(error).kind === 'notFound') {
+      showToast(friendship ? 'This request is no longer open' : "This account isn't available");
+    } else if (error) {
       showToast(getFailureMessage(error, message));
     }
   }

@@ -27,7 +27,11 @@ export function UserRowSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.space16, padding: spacing.space16 },
+  group: {
+    gap: spacing.space16,
+    paddingHorizontal: spacing.space16,
+    paddingVertical: spacing.space8,
+  },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.space12 },
   lines: { flex: 1, gap: spacing.space8 },
 });

@@ -23,6 +23,7 @@ export function BlockedUsersScreen() {
   const [unblockUser] = useUnblockUserMutation();
   const isOnline = useAppSelector(selectIsOnline);
   const showToast = useToast();
+  const users = blockedUsersQuery.data ?? [];
 
   async function removeBlock({ id, handle }: UserSummary) {
     const { error } = await unblockUser(id);
@@ -31,12 +32,8 @@ export function BlockedUsersScreen() {
     );
   }
 
-  function renderContent() {
-    const { data: users, isError } = blockedUsersQuery;
-    if (!users) {
-      return isError ? <QueryErrorPlaceholder query={blockedUsersQuery} /> : <UserRowSkeleton />;
-    }
-    if (users.length === 0) {
+  function renderPlaceholder() {
+    if (blockedUsersQuery.data) {
       return (
         <StatePlaceholder
           hue="neutral"
@@ -46,12 +43,28 @@ export function BlockedUsersScreen() {
         />
       );
     }
-    return (
+    return blockedUsersQuery.isError ? (
+      <QueryErrorPlaceholder query={blockedUsersQuery} />
+    ) : (
+      <UserRowSkeleton />
+    );
+  }
+
+  return (
+    <ScreenScaffold
+      banner={
+        blockedUsersQuery.data && <OfflineActionsBanner message="Reconnect to unblock someone." />
+      }
+      title="Blocked users"
+    >
       <FlatList
+        ListEmptyComponent={renderPlaceholder()}
         ListHeaderComponent={
-          <ThemedText color="fgSecondary" style={styles.explanation}>
-            {BLOCK_EXPLANATION}
-          </ThemedText>
+          users.length > 0 ? (
+            <ThemedText color="fgSecondary" style={styles.explanation}>
+              {BLOCK_EXPLANATION}
+            </ThemedText>
+          ) : null
         }
         contentContainerStyle={styles.list}
         data={users}
@@ -68,22 +81,11 @@ export function BlockedUsersScreen() {
           </UserRow>
         )}
       />
-    );
-  }
-
-  return (
-    <ScreenScaffold
-      banner={
-        blockedUsersQuery.data && <OfflineActionsBanner message="Reconnect to unblock someone." />
-      }
-      title="Blocked users"
-    >
-      {renderContent()}
     </ScreenScaffold>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.space16 },
+  list: { flexGrow: 1, paddingHorizontal: spacing.space16 },
   explanation: { paddingVertical: spacing.space12 },
 });

@@ -20,7 +20,7 @@ export function ImportDetailScreen({ route }: ImportDetailScreenProps) {
 
   if (toApiError(error).kind === 'notFound') {
     return (
-      <ScreenScaffold title="Import places">
+      <ScreenScaffold isScrollable title="Import places">
         <StatePlaceholder
           hue="warning"
           icon="timer-sand-complete"

@@ -88,10 +88,7 @@ export function DeleteAccountScreen() {
           variant="secondary"
         />
       </FormActions>
-      <ExportSheet
-        isVisible={isExportSheetVisible}
-        onClose={() => setIsExportSheetVisible(false)}
-      />
+      {isExportSheetVisible && <ExportSheet onClose={() => setIsExportSheetVisible(false)} />}
     </ScreenScaffold>
   );
 }

@@ -72,10 +72,7 @@ export function ProfileScreen() {
       <ThemedText color="fgTertiary" style={styles.footer} variant="captionLarge">
         {footerLines.join('\n')}
       </ThemedText>
-      <ExportSheet
-        isVisible={isExportSheetVisible}
-        onClose={() => setIsExportSheetVisible(false)}
-      />
+      {isExportSheetVisible && <ExportSheet onClose={() => setIsExportSheetVisible(false)} />}
     </ScreenScaffold>
   );
 }

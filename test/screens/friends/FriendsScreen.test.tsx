@@ -104,6 +104,26 @@ test('"Add friend" sends a request to the found user', async () => {
   ]);
 });
 
+test('a request to an account that has become hidden names the cause', async () => {
+  const { services } = await openFriends();
+  services.api.setResponse('GET /users', { results: [nora], nextCursor: null });
+  services.api.setError('POST /friendships', { status: 404 });
+  searchHandle('nora');
+
+  await pressControl('Add friend, Nora');
+
+  expect(await screen.findByText("This account isn't available")).toBeOnTheScreen();
+});
+
+test('accepting a cancelled request names the cause', async () => {
+  const { services } = await openFriends([buildFriendship('incomingRequest', nora)]);
+  services.api.setError('PATCH /friendships/:id', { status: 404 });
+
+  await pressControl('Accept, Nora');
+
+  expect(await screen.findByText('This request is no longer open')).toBeOnTheScreen();
+});
+
 test('a found user with a sent request reads "Requested"', async () => {
   const { services } = await openFriends([buildFriendship('sentRequest', nora)]);
   services.api.setResponse('GET /users', { results: [nora], nextCursor: null });

@@ -2,16 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentUser } from '../../../store/profileSelectors';
+import { useShareActions } from '../../../components/sharing/useShareActions';
 
 /** Quotes the display name, because a new account has a generated one that nobody recognizes. */
 export function NoFriendsPlaceholder() {
   const navigation = useNavigation();
-  const displayName = useAppSelector(selectCurrentUser)?.displayName ?? '';
+  const user = useAppSelector(selectCurrentUser);
+  const { shareHandle } = useShareActions();
 
+  if (user === null) {
+    return null;
+  }
   return (
     <StatePlaceholder
+      action={{ label: 'Invite a friend', onPress: () => void shareHandle(user.handle) }}
       icon="account-multiple-plus-outline"
-      message={`People will see you as “${displayName}”.`}
+      message={`People will see you as “${user.displayName}”.`}
       secondaryAction={{
         label: 'Change your name',
         onPress: () => navigation.navigate('EditProfile'),

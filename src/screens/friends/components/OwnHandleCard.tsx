@@ -4,6 +4,7 @@ import { CircleIconButton } from '../../../components/common/CircleIconButton';
 import { OutlinedCard } from '../../../components/common/OutlinedCard';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { useShareActions } from '../../../components/sharing/useShareActions';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentUser } from '../../../store/profileSelectors';
 import { spacing } from '../../../styles/tokens';
@@ -11,6 +12,7 @@ import { spacing } from '../../../styles/tokens';
 export function OwnHandleCard() {
   const navigation = useNavigation();
   const handle = useAppSelector(selectCurrentUser)?.handle;
+  const isLargeText = useIsLargeText();
   const { shareHandle } = useShareActions();
 
   if (handle === undefined) {
@@ -19,7 +21,7 @@ export function OwnHandleCard() {
 
   return (
     <OutlinedCard style={styles.card}>
-      <View style={styles.text}>
+      <View style={isLargeText ? styles.fullWidthText : styles.inlineText}>
         <ThemedText color="fgSecondary" variant="captionMedium">
           Your handle
         </ThemedText>
@@ -46,11 +48,13 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.space8,
     marginHorizontal: spacing.space16,
     marginTop: spacing.space8,
     padding: 10,
     paddingLeft: spacing.space16,
   },
-  text: { flex: 1 },
+  inlineText: { flex: 1 },
+  fullWidthText: { width: '100%' },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useListFriendshipsQuery, useSearchUsersQuery } from '../../../api/friendshipsApi';
 import { OfflinePlaceholder } from '../../../components/common/OfflinePlaceholder';
 import { QueryErrorPlaceholder } from '../../../components/common/QueryErrorPlaceholder';
@@ -28,16 +28,16 @@ export function UserSearchResults({ handle }: UserSearchResultsProps) {
   // While a search is in flight, `users` holds the results of the previous one.
   const { data: users = [], isError, isFetching } = usersQuery;
 
-  if (!isOnline) {
-    return <OfflinePlaceholder message="Reconnect to search for people." />;
-  }
-  if (isError) {
-    return <QueryErrorPlaceholder query={usersQuery} />;
-  }
-  if (users.length === 0 && isFetching) {
-    return <UserRowSkeleton />;
-  }
-  if (users.length === 0) {
+  function renderPlaceholder() {
+    if (!isOnline) {
+      return <OfflinePlaceholder message="Reconnect to search for people." />;
+    }
+    if (isError) {
+      return <QueryErrorPlaceholder query={usersQuery} />;
+    }
+    if (isFetching) {
+      return <UserRowSkeleton />;
+    }
     return (
       <StatePlaceholder
         hue="neutral"
@@ -54,19 +54,23 @@ export function UserSearchResults({ handle }: UserSearchResultsProps) {
 
   return (
     <FlatList
+      ListEmptyComponent={renderPlaceholder()}
       contentContainerStyle={styles.list}
-      data={users}
+      data={isOnline && !isError ? users : []}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       renderItem={({ item: user }) => (
-        <UserRow onPress={() => navigation.navigate('UserProfile', { user })} user={user}>
-          <FriendshipButtons friendship={findFriendship(friendships, user.id)} user={user} />
-        </UserRow>
+        <View style={styles.row}>
+          <UserRow onPress={() => navigation.navigate('UserProfile', { user })} user={user}>
+            <FriendshipButtons friendship={findFriendship(friendships, user.id)} user={user} />
+          </UserRow>
+        </View>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.space16, paddingVertical: spacing.space8 },
+  list: { flexGrow: 1, paddingVertical: spacing.space8 },
+  row: { paddingHorizontal: spacing.space16 },
 });

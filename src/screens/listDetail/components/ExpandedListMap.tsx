@@ -6,6 +6,7 @@ import type { ListWithTags } from '../../../api/listsApi';
 import { CircleIconButton } from '../../../components/common/CircleIconButton';
 import { DevicePositionMarker } from '../../../components/map/DevicePositionMarker';
 import { MapPill } from '../../../components/map/MapPill';
+import { StatusBarScrim } from '../../../components/map/StatusBarScrim';
 import { TagCarousel } from '../../../components/map/TagCarousel';
 import { TagMarker } from '../../../components/map/TagMarker';
 import { ThemedMapView } from '../../../components/map/ThemedMapView';
@@ -17,7 +18,7 @@ import { FloatingToolbar } from './FloatingToolbar';
 import { ListMarkers } from './ListMarkers';
 import { TOOLBAR_HEIGHT } from './listLayout';
 
-const CAROUSEL_HEIGHT = 112;
+const DEFAULT_CAROUSEL_HEIGHT = 112;
 const MIN_CLUSTER_RADIUS_METERS = 20;
 
 export function ExpandedListMap({ list, tags }: ListWithTags) {
@@ -26,6 +27,7 @@ export function ExpandedListMap({ list, tags }: ListWithTags) {
   const { cameraRef, fitBbox, moveCenter } = useMapCamera();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [selectedTagId, setSelectedTagId] = useState<string | null>(null);
+  const [carouselHeight, setCarouselHeight] = useState(DEFAULT_CAROUSEL_HEIGHT);
   const selectedTag = tags.find(tag => tag.id === selectedTagId);
   const carouselBottom = insets.bottom + spacing.space16;
   const openTag = (tagId: string) => navigation.navigate('TagDetail', { tagId });
@@ -46,7 +48,7 @@ export function ExpandedListMap({ list, tags }: ListWithTags) {
         padding={{
           top: insets.top + TOOLBAR_HEIGHT,
           right: spacing.space16,
-          bottom: carouselBottom + CAROUSEL_HEIGHT,
+          bottom: carouselBottom + carouselHeight,
           left: spacing.space16,
         }}
         ref={cameraRef}
@@ -73,6 +75,7 @@ export function ExpandedListMap({ list, tags }: ListWithTags) {
           />
         )}
       </ThemedMapView>
+      <StatusBarScrim />
       <FloatingToolbar center={<MapPill icon="bookmark-multiple" title={list.name} />}>
         <CircleIconButton
           icon="fit-to-screen-outline"
@@ -82,7 +85,10 @@ export function ExpandedListMap({ list, tags }: ListWithTags) {
         />
       </FloatingToolbar>
       {tags.length > 0 && (
-        <View style={[styles.carousel, { bottom: carouselBottom }]}>
+        <View
+          onLayout={event => setCarouselHeight(event.nativeEvent.layout.height)}
+          style={[styles.carousel, { bottom: carouselBottom }]}
+        >
           <TagCarousel
             getAppearance={index => ({ rank: index + 1 })}
             onSelect={selectTag}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useMemo, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusBarScrim } from '../../../components/map/StatusBarScrim';
 import { ThemedMapView } from '../../../components/map/ThemedMapView';
 import { useMapCamera } from '../../../components/map/useMapCamera';
 import { buildEnclosingBbox, type Viewport } from '../../../domain/geometry';
@@ -54,6 +55,7 @@ export const ListMapPreview = memo(function ListMapPreviewContent({
           />
         )}
       </ThemedMapView>
+      <StatusBarScrim />
     </Pressable>
   );
 });

@@ -91,7 +91,7 @@ export function TagPicker({ list }: TagPickerProps) {
         <QueryField
           label="Search your places"
           onChangeText={setQuery}
-          placeholder="Search by name, label or city"
+          placeholder="Name, label or city"
           value={query}
         />
       }

@@ -17,7 +17,7 @@ export function UnloadedList({ state }: UnloadedListProps) {
   }
 
   return (
-    <ScreenScaffold title="">
+    <ScreenScaffold isScrollable title="">
       {state.status === 'failed' ? (
         <QueryErrorPlaceholder query={state.query} />
       ) : (

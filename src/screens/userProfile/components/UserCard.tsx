@@ -4,6 +4,7 @@ import type { UserSummary } from '../../../api/generated';
 import { OutlinedCard } from '../../../components/common/OutlinedCard';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { UserAvatar } from '../../../components/common/UserAvatar';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { radii, spacing } from '../../../styles/tokens';
 
 interface UserCardProps {
@@ -13,10 +14,12 @@ interface UserCardProps {
 }
 
 export function UserCard({ user, children }: UserCardProps) {
+  const isInline = !useIsLargeText();
+
   return (
-    <OutlinedCard style={styles.card}>
+    <OutlinedCard style={[styles.card, isInline && styles.inlineCard]}>
       <UserAvatar size={68} user={user} />
-      <View style={styles.text}>
+      <View style={isInline && styles.inlineText}>
         <ThemedText role="heading" variant="headingLarge">
           {user.displayName}
         </ThemedText>
@@ -31,14 +34,13 @@ export function UserCard({ user, children }: UserCardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    alignItems: 'center',
     borderRadius: radii.radius28,
-    flexDirection: 'row',
     gap: spacing.space16,
     marginHorizontal: spacing.space16,
     marginTop: spacing.space8,
     padding: spacing.space16,
   },
-  text: { flex: 1 },
+  inlineCard: { alignItems: 'center', flexDirection: 'row' },
+  inlineText: { flex: 1 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.space8 },
 });
