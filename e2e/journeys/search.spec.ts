@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { locatePin, locateResult, submitSearch } from '../support/mapScreen';
+import { MILAN_CENTER } from '../support/places';
 
 const LONDON_CENTER = { lat: 51.5074, lng: -0.1278 };
 const MADRID_CENTER = { lat: 40.4168, lng: -3.7038 };
@@ -31,4 +32,19 @@ test('"museum in United States" finds Chicago and not Madrid', async ({ createUs
 
   await expect(page.getByText('1 result in United States')).toBeVisible();
   await expect(locateResult(page, 'Field Museum')).toBeVisible();
+});
+
+test('a query without a separator searches the place that ends it', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser();
+  await user.createTag({ title: 'Pizzeria Rossa', ...MILAN_CENTER });
+  await user.createTag({ title: 'Riverwalk' });
+  const { page } = await openApp({ user });
+  await expect(locateResult(page, 'Riverwalk')).toBeVisible();
+
+  await submitSearch(page, 'pizza milan');
+
+  await expect(page.getByText('1 result in Milan')).toBeVisible();
 });

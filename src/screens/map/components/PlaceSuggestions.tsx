@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { IconTile } from '../../../components/common/IconTile';
-import { StatusBanner } from '../../../components/common/StatusBanner';
+import { OfflineBanner } from '../../../components/common/OfflineBanner';
 import type { Coordinates } from '../../../domain/geometry';
 import { getAreaName, type SearchArea } from '../../../domain/searchArea';
 import { usePlaceSuggestions } from '../../../hooks/usePlaceSuggestions';
@@ -19,15 +19,7 @@ export function PlaceSuggestions({ text, bias, maxCount, onPress }: PlaceSuggest
   const { status, places } = usePlaceSuggestions(text, bias);
 
   if (status === 'offline') {
-    return (
-      <StatusBanner
-        hue="neutral"
-        icon="cloud-off-outline"
-        title="You're offline"
-        message="You can still find your own tags."
-        style={styles.banner}
-      />
-    );
+    return <OfflineBanner message="You can still find your own tags." style={styles.banner} />;
   }
   if (status !== 'loading' && places.length === 0) {
     return null;

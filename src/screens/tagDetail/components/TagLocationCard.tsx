@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/common/Icon';
+import { OutlinedCard } from '../../../components/common/OutlinedCard';
 import { ScalePressable } from '../../../components/common/ScalePressable';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { MiniMap } from '../../../components/map/MiniMap';
@@ -30,31 +31,23 @@ export function TagLocationCard({
   }
 
   return (
-    <ScalePressable
-      aria-label={`Show on map, ${locationText}`}
-      onPress={showOnMap}
-      style={styles.card}
-    >
-      <MiniMap category={category} position={position} />
-      <View style={styles.addressRow}>
-        <ThemedText style={styles.address} variant="controlSmall">
-          {locationText}
-        </ThemedText>
-        <Icon color="fgTertiary" name="chevron-right" size={20} />
-      </View>
+    <ScalePressable aria-label={`Show on map, ${locationText}`} onPress={showOnMap}>
+      <OutlinedCard style={styles.card}>
+        <MiniMap category={category} position={position} />
+        <View style={styles.addressRow}>
+          <ThemedText style={styles.address} variant="controlSmall">
+            {locationText}
+          </ThemedText>
+          <Icon color="fgTertiary" name="chevron-right" size={20} />
+        </View>
+      </OutlinedCard>
     </ScalePressable>
   );
 }
 
-const buildStyles = ({ colors, radii, spacing }: Theme) =>
+const buildStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    card: {
-      backgroundColor: colors.bgElevated,
-      borderColor: colors.strokeSubtle,
-      borderRadius: radii.radius20,
-      borderWidth: 1,
-      overflow: 'hidden',
-    },
+    card: { overflow: 'hidden' },
     addressRow: {
       alignItems: 'center',
       flexDirection: 'row',

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ConfirmationDialog } from '../../../components/common/ConfirmationDialog';
 import { TextButton } from '../../../components/common/TextButton';
+import { DiscardChangesDialog } from '../../../components/forms/DiscardChangesDialog';
 import { ScreenScaffold } from '../../../components/layout/ScreenScaffold';
 import { type TagFormValues, tagFormSchema } from '../../../domain/tagForm';
 import type { Theme } from '../../../styles/theme';
@@ -106,14 +106,10 @@ export function TagForm({ draft }: TagFormProps) {
           {!draft.isNewTag && <DeleteTagButton onLeave={closeEditor} tagId={draft.tagId} />}
         </ScrollView>
       </FormProvider>
-      <ConfirmationDialog
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
+      <DiscardChangesDialog
         isVisible={isDiscardDialogVisible}
-        message="What you've entered won't be saved."
         onCancel={cancelDiscard}
-        onConfirm={confirmDiscard}
-        title="Discard changes?"
+        onDiscard={confirmDiscard}
       />
     </ScreenScaffold>
   );
