@@ -61,3 +61,12 @@ export function getSuggestedPosition(
     ? pinPosition
     : suggestion.center;
 }
+
+/** Omits the parts of `address` with a house number or a postcode, which the geocoder lacks. */
+export function getLocalityText(address: string): string {
+  return address
+    .split(',')
+    .filter(part => !/\d/.test(part))
+    .join(',')
+    .trim();
+}

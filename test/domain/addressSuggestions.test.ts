@@ -1,4 +1,8 @@
-import { buildAddressSuggestions, getSuggestedPosition } from '../../src/domain/addressSuggestions';
+import {
+  buildAddressSuggestions,
+  getLocalityText,
+  getSuggestedPosition,
+} from '../../src/domain/addressSuggestions';
 import { buildDisplayTag } from '../factories/tags';
 import { CHICAGO_AREA, CHICAGO_CENTER, MILAN_AREA, MILAN_CENTER } from '../fakes/places';
 
@@ -50,4 +54,12 @@ test.each([
   );
 
   expect(getSuggestedPosition(suggestion, PIN_POSITION)).toEqual(expectedPosition);
+});
+
+test.each([
+  ['Via Vigevano 12, Milan', 'Milan'],
+  ['12 W Monroe St, Chicago, IL 60603, USA', 'Chicago, USA'],
+  ['12 W Monroe St', ''],
+])('the locality of %p is %p', (address, expectedText) => {
+  expect(getLocalityText(address)).toBe(expectedText);
 });

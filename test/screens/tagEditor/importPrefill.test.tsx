@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildImport, buildUnlocatedPlace } from '../../factories/imports';
+import { getMapViewport } from '../../fakes/FakeMap';
 import { createFakeServices } from '../../fakes/createFakeServices';
+import { MILAN_AREA } from '../../fakes/places';
 import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
 import { listServerTags } from './editorHelpers';
@@ -9,7 +11,7 @@ async function openImportedPlaceEditor() {
   const services = createFakeServices();
   const user = services.api.addUser();
   const list = services.api.addList(user);
-  const place = buildUnlocatedPlace({ listIds: [list.id] });
+  const place = buildUnlocatedPlace({ address: 'Via Vigevano 12, Milan', listIds: [list.id] });
   const completedImport = buildImport({
     status: 'completed',
     visibility: 'friends',
@@ -52,4 +54,12 @@ test('an imported place joins its lists after a restart', async () => {
   await saveAtDevicePosition();
 
   expect(services.api.lists.get(list.id)?.tagIds).toEqual([place.id]);
+});
+
+test('"Place pin" opens on the town of the imported address', async () => {
+  await openImportedPlaceEditor();
+
+  await pressControl('Place pin');
+
+  expect(getMapViewport().bbox).toEqual(MILAN_AREA.bbox);
 });

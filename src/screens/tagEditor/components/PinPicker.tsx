@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { PIN_DIAMETERS, TagPin } from '../../../components/map/TagPin';
 import { ThemedMapView } from '../../../components/map/ThemedMapView';
 import {
+  type Bbox,
   buildCircleBbox,
   computeDistanceMeters,
   type Coordinates,
@@ -28,12 +29,21 @@ interface PinPickerProps {
   title: string;
   category: Category;
   initialPosition: Coordinates | null;
+  /** The area in which the map opens when `initialPosition` is null. */
+  addressBbox: Bbox | undefined;
   onPick: (position: Coordinates) => void;
   onClose: () => void;
 }
 
 /** A full-screen map that moves under a fixed pin. */
-export function PinPicker({ title, category, initialPosition, onPick, onClose }: PinPickerProps) {
+export function PinPicker({
+  title,
+  category,
+  initialPosition,
+  addressBbox,
+  onPick,
+  onClose,
+}: PinPickerProps) {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const lastViewedBbox = useAppSelector(selectLastViewedBbox);
@@ -68,7 +78,7 @@ export function PinPicker({ title, category, initialPosition, onPick, onClose }:
             initialBbox={
               initialPosition
                 ? buildCircleBbox(initialPosition, INITIAL_RADIUS_METERS)
-                : (lastViewedBbox ?? WORLD_BBOX)
+                : (addressBbox ?? lastViewedBbox ?? WORLD_BBOX)
             }
             onViewportChange={setViewport}
             // Symmetric, so that the viewport's center stays under the pin.

@@ -6,7 +6,9 @@ import { Icon } from '../../../components/common/Icon';
 import { ScalePressable } from '../../../components/common/ScalePressable';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { MiniMap } from '../../../components/map/MiniMap';
+import { getLocalityText } from '../../../domain/addressSuggestions';
 import type { TagFormValues } from '../../../domain/tagForm';
+import { usePlaceSuggestions } from '../../../hooks/usePlaceSuggestions';
 import type { Theme } from '../../../styles/theme';
 import { useThemedStyles } from '../../../styles/useThemedStyles';
 import { PinPicker } from './PinPicker';
@@ -16,6 +18,8 @@ export function PositionField() {
   const { control } = useFormContext<TagFormValues>();
   const { field, fieldState } = useController({ control, name: 'position' });
   const category = useWatch({ control, name: 'category' });
+  const address = useWatch({ control, name: 'address' });
+  const { places: addressAreas } = usePlaceSuggestions(field.value ? '' : getLocalityText(address));
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const label = field.value ? 'Adjust pin' : 'Place pin';
 
@@ -47,6 +51,7 @@ export function PositionField() {
       {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
       {isPickerVisible && (
         <PinPicker
+          addressBbox={addressAreas[0]?.bbox}
           category={category}
           initialPosition={field.value}
           onClose={() => setIsPickerVisible(false)}
