@@ -55,7 +55,7 @@ test('other scopes, loading and offline', async ({ logInSeedUser, openApp, saveS
   await expect(page.getByRole('button', { name: 'Go to Kyoto' })).toBeVisible();
   await saveScreenshot(page, 'search-place-name');
 
-  await submitSearch(page, 'ruins');
+  await submitSearch(page, 'archaeological');
   await page.getByRole('button', { name: 'Search everywhere' }).click();
   await expect(page.getByText(/results? worldwide/)).toBeVisible();
   await saveScreenshot(page, 'search-worldwide');
