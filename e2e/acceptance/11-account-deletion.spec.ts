@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { locateButton, locateField } from '../support/accountActions';
 import { expect, test } from '../support/fixtures';
+import { submitSearch } from '../support/mapScreen';
 import { MILAN_CENTER } from '../support/places';
 
-async function listPizzaResults(page: Page) {
-  await page.getByLabel('Search tags and places').fill('pizza in Milan');
-  await page.keyboard.press('Enter');
+async function showPizzaResults(page: Page) {
+  await submitSearch(page, 'pizza in Milan');
   await locateButton(page, 'Show list').click();
   await expect(locateButton(page, 'Pizza al Volo')).toBeVisible();
 }
@@ -23,7 +23,7 @@ test("deleting an account signs out and removes its Public tags from other users
   await ana.createList({ name: 'Milan' }, [tag]);
   await ben.createTag({ title: 'Pizza al Volo', ...MILAN_CENTER });
   const benDevice = await openApp({ user: ben });
-  await listPizzaResults(benDevice.page);
+  await showPizzaResults(benDevice.page);
   await expect(locateButton(benDevice.page, 'Pizzeria Rossa')).toBeVisible();
   const anaDevice = await openApp({ user: ana });
 
@@ -35,6 +35,6 @@ test("deleting an account signs out and removes its Public tags from other users
   await expect(anaDevice.page.getByText('Your account has been deleted')).toBeVisible();
   await expect(locateButton(anaDevice.page, 'Sign in')).toBeVisible();
   await benDevice.restartApp();
-  await listPizzaResults(benDevice.page);
+  await showPizzaResults(benDevice.page);
   await expect(locateButton(benDevice.page, 'Pizzeria Rossa')).toBeHidden();
 });

@@ -1,4 +1,4 @@
-import { updateTag } from '../../src/api/generated';
+import { deleteFriendship, updateTag } from '../../src/api/generated';
 import { expect, test } from '../support/fixtures';
 import { locateListRows, openList } from '../support/lists';
 import { readSharedLink } from '../support/sharing';
@@ -86,6 +86,23 @@ test("a friend's opened list is readable offline after a restart", async ({
   await openList(device, 'Porto');
 
   await expect(locateListRows(device.page)).toHaveText([/Harbour steps/]);
+});
+
+test("a removed friend's list leaves the offline copies", async ({ createUser, openApp }) => {
+  const [owner, viewer] = [await createUser(), await createUser()];
+  const friendship = await owner.addFriend(viewer);
+  const list = await owner.createList({ name: 'Porto', visibility: 'friends' });
+  const device = await openApp({ user: viewer });
+  const { page } = device;
+  await openList(device, 'Porto');
+  await expect(page.getByRole('heading', { name: 'Porto' })).toBeVisible();
+
+  await deleteFriendship({ client: owner.client, path: { friendshipId: friendship.id } });
+  await expect(page.getByText("This list isn't available")).toBeVisible();
+  await device.updateSettings({ isOnline: false });
+  await device.launchApp({ link: `pinfolio://share/lists/${list.id}` });
+
+  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
 });
 
 test('a saved tag that turns Private is replaced by a notice', async ({ createUser, openApp }) => {

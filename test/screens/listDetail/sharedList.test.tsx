@@ -60,3 +60,15 @@ test('"Try again" loads a list that failed to load', async () => {
 
   expect(await screen.findByText('Harbour steps')).toBeOnTheScreen();
 });
+
+test('an own list that opens before the first pull has no Report or Block', async () => {
+  const services = createFakeServices();
+  const user = services.api.addUser();
+  services.links.initialUrl = `pinfolio://share/lists/${services.api.addList(user).id}`;
+  services.api.holdRequests('GET /sync');
+  await renderApp({ services, user });
+
+  await pressControl('More options');
+
+  expect(screen.getByRole('menuitem')).toHaveAccessibleName('Share link');
+});
