@@ -65,7 +65,7 @@ test('a second account on the same phone sees nothing of the first', async ({
   await expect(page.getByText('Long-press anywhere to tag your first place')).toBeVisible();
   for (const [tabName, , secondAccountText] of textsByTab) {
     await device.openTab(tabName);
-    await expect(page.getByText(secondAccountText)).toBeVisible();
+    await expect(page.getByText(secondAccountText).last()).toBeVisible();
     expect(await page.content()).not.toContain('Secret');
   }
 });
