@@ -19,6 +19,7 @@ test('own list', async ({ logInSeedUser, openApp, saveScreenshot }) => {
   await page.getByRole('checkbox').nth(1).click();
   await saveScreenshot(page, 'list-detail-add-places');
   await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
 
   await page.getByRole('button', { name: 'Delete' }).click();
   await saveScreenshot(page, 'list-detail-delete');

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { formatQuantity, joinMetadata } from '../../domain/formatting';
 import type { DisplayList } from '../../domain/list';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../styles/tokens';
 import { MetadataBadge } from '../common/MetadataBadge';
 import { ScalePressable } from '../common/ScalePressable';
@@ -20,6 +21,7 @@ interface ListCardProps {
 export const ListCard = memo(function ListCardContent({ list, style }: ListCardProps) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const countLabel = formatQuantity(list.tagCount, 'place');
   const syncBadge = list.syncState === 'synced' ? null : SYNC_STATE_APPEARANCE[list.syncState];
 
@@ -42,7 +44,11 @@ export const ListCard = memo(function ListCardContent({ list, style }: ListCardP
           </View>
         )}
       </View>
-      <ThemedText numberOfLines={isLargeText ? 2 : 1} style={styles.name} variant="headingSmall">
+      <ThemedText
+        numberOfLines={isLargeText || isNarrowWindow ? 2 : 1}
+        style={styles.name}
+        variant="headingSmall"
+      >
         {list.name}
       </ThemedText>
       <VisibilityCaption prefix={countLabel} visibility={list.visibility} />
