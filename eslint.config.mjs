@@ -94,6 +94,14 @@ export default defineConfig(
         'error',
         ...intlClassesMissingInHermes.map(property => ({ object: 'Intl', property })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement:not([openingElement.name.name=/Text$/]) > JSXExpressionContainer > Literal',
+          message: 'A string outside a Text component is an error on a phone, even one space.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

@@ -64,7 +64,6 @@ export function ExportSheet({ onClose }: ExportSheetProps) {
     <ModalBottomSheet
       footer={
         <View style={styles.footer}>
-          {' '}
           {renderBanner()}
           <TextButton
             isBusy={exportStatus === 'exporting'}
@@ -78,7 +77,6 @@ export function ExportSheet({ onClose }: ExportSheetProps) {
       onClose={onClose}
       title={TITLE}
     >
-      {' '}
       <View aria-label="Format" role="radiogroup" style={styles.formats}>
         {EXPORT_FORMATS.map(format => (
           <OptionRow
