@@ -13,10 +13,11 @@ const BOTTOM_CONTROLS_HEIGHT = 84;
 
 interface ToastMessageProps {
   message: string | undefined;
+  offset: number;
 }
 
 /** Stays mounted without a message, so that it knows of a keyboard that is already open. */
-export function ToastMessage({ message }: ToastMessageProps) {
+export function ToastMessage({ message, offset }: ToastMessageProps) {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -28,7 +29,7 @@ export function ToastMessage({ message }: ToastMessageProps) {
         <Animated.View
           entering={isMotionReduced ? FADE_IN : FadeInDown.duration(durations.durationMedium)}
           exiting={FADE_OUT}
-          style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT }]}
+          style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT + offset }]}
         >
           <ThemedText
             color="fgInverse"

@@ -7,6 +7,9 @@ type ShowToast = (message: string) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+/** Sets the height of a screen's own bottom controls, which toasts must not cover. */
+export const ToastOffsetContext = createContext<(offset: number) => void>(() => undefined);
+
 interface ToastProviderProps {
   children: ReactNode;
 }
@@ -14,6 +17,7 @@ interface ToastProviderProps {
 export function ToastProvider({ children }: ToastProviderProps) {
   // An object, so that repeating the same message restarts the timer.
   const [toast, setToast] = useState<{ message: string } | null>(null);
+  const [offset, setOffset] = useState(0);
   const showToast = useCallback((message: string) => setToast({ message }), []);
 
   useEffect(() => {
@@ -26,8 +30,8 @@ export function ToastProvider({ children }: ToastProviderProps) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      <ToastMessage message={toast?.message} />
+      <ToastOffsetContext value={setOffset}>{children}</ToastOffsetContext>
+      <ToastMessage message={toast?.message} offset={offset} />
     </ToastContext>
   );
 }

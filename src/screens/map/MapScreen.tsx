@@ -12,6 +12,7 @@ import { ResultsList } from './components/ResultsList';
 import { SearchBar } from './components/SearchBar';
 import { useMapController } from './hooks/useMapController';
 import type { TagFocus } from './hooks/useTagFocus';
+import { useToastOffset } from './hooks/useToastOffset';
 import { getShadedArea, isBlockedByOffline, NO_TAGS } from './mapResults';
 
 interface MapScreenProps {
@@ -28,6 +29,7 @@ export function MapScreen({ route }: MapScreenProps) {
   const { results, isListVisible } = controller;
   const hasCarousel = !controller.isCarouselHidden && !controller.hasFirstTagPrompt;
   const isMapCovered = isListVisible || isEditingQuery;
+  useToastOffset(isMapCovered ? 0 : maxBottomHeight);
 
   return (
     <View style={styles.screen}>
