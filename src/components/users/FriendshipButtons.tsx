@@ -1,3 +1,4 @@
+import { toApiError } from '../../api/apiErrors';
 import { getFailureMessage } from '../../api/failureMessages';
 import {
   useAcceptFriendRequestMutation,
@@ -12,7 +13,6 @@ import { useAppSelector } from '../../store/hooks';
 import { MetadataBadge } from '../common/MetadataBadge';
 import { TextButton } from '../common/TextButton';
 import { useToast } from '../common/ToastProvider';
-import { toApiError } from '../../api/apiErrors';
 
 interface FriendshipButtonsProps {
   user: UserSummary;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StatePlaceholder } from '../../../components/common/StatePlaceholder';
+import { useShareActions } from '../../../components/sharing/useShareActions';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentUser } from '../../../store/profileSelectors';
-import { useShareActions } from '../../../components/sharing/useShareActions';
 
 /** Quotes the display name, because a new account has a generated one that nobody recognizes. */
 export function NoFriendsPlaceholder() {
